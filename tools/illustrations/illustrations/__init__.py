@@ -1,0 +1,1 @@
+"""Renders the illustrations of the Skyfolio field guide."""
