@@ -1,0 +1,74 @@
+"""File storage through fsspec: `MEDIA_URL` is a directory or `s3://bucket/prefix`."""
+
+import logging
+import secrets
+import uuid
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
+from typing import IO, Literal, cast
+
+import fsspec
+from botocore.exceptions import BotoCoreError
+from flask import Flask, current_app
+from fsspec.implementations.dirfs import DirFileSystem
+from fsspec.implementations.local import LocalFileSystem
+
+from skyfolio.core.errors import ApiError, ErrorCode
+from skyfolio.settings import Settings
+
+logger = logging.getLogger(__name__)
+
+MediaCategory = Literal["spottings", "daily", "exports"]
+
+
+def init_media_storage(app: Flask, settings: Settings) -> None:
+    file_system, root = fsspec.url_to_fs(settings.media_url, **settings.media_storage_options)
+    if isinstance(file_system, LocalFileSystem):
+        file_system = LocalFileSystem(auto_mkdir=True)
+    app.extensions["media_storage"] = DirFileSystem(root, file_system)
+
+
+def get_file_system() -> DirFileSystem:
+    return current_app.extensions["media_storage"]
+
+
+def create_media_key(category: MediaCategory, record_id: uuid.UUID, file_name: str) -> str:
+    """Return an unused key. Clients cache by key, so a key never names different bytes."""
+    return f"{category}/{record_id}/{secrets.token_hex(6)}-{file_name}"
+
+
+@contextmanager
+def translate_storage_errors() -> Iterator[None]:
+    try:
+        yield
+    except FileNotFoundError as error:
+        raise ApiError(ErrorCode.NOT_FOUND, "the media file does not exist") from error
+    except (OSError, BotoCoreError) as error:
+        logger.exception("media storage failed")
+        raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "media storage is unavailable") from error
+
+
+def read_media_file(key: str) -> bytes:
+    with translate_storage_errors():
+        return cast(bytes, get_file_system().cat_file(key))
+
+
+def write_media_file(key: str, content: bytes) -> None:
+    with translate_storage_errors():
+        get_file_system().pipe_file(key, content)
+
+
+def open_media_file(key: str, mode: Literal["rb", "wb"]) -> IO[bytes]:
+    """Open a file that is too large to hold in memory."""
+    with translate_storage_errors():
+        return cast(IO[bytes], get_file_system().open(key, mode))
+
+
+def delete_media_file(key: str) -> None:
+    file_system = get_file_system()
+    with translate_storage_errors(), suppress(FileNotFoundError):
+        file_system.rm_file(key)
+    if isinstance(file_system.fs, LocalFileSystem):
+        # Fails, as intended, until the record's last file is gone.
+        with suppress(OSError):
+            file_system.rmdir(key.rpartition("/")[0])

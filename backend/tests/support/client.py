@@ -1,0 +1,23 @@
+from flask.testing import FlaskClient
+
+from skyfolio.core.database import db
+
+
+class IsolatedClient(FlaskClient):
+    """Runs each request in its own application context, and so in its own database session.
+
+    The test's pending changes are committed before the request, and its objects are reloaded on
+    their next use after it.
+    """
+
+    def open(self, *args, **kwargs):
+        db.session.commit()
+        with self.application.app_context():
+            response = super().open(*args, **kwargs)
+        db.session.expire_all()
+        return response
+
+
+def get_error(response):
+    """Return the status and the error code of `response`, for one comparison."""
+    return response.status_code, response.json.get("code")
