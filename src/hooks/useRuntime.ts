@@ -1,0 +1,43 @@
+import { onlineManager } from '@tanstack/react-query';
+import { createContext, useContext, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+import type { ApiClient } from '@/services/api/client';
+import type { AppRuntime } from '@/services/runtime';
+import type { AppServices } from '@/services/types';
+import type { SessionState } from '@/store/sessionStore';
+import type { SettingsState } from '@/store/settingsStore';
+import type { ToastState } from '@/store/toastStore';
+
+export const RuntimeContext = createContext<AppRuntime | null>(null);
+
+export function useRuntime(): AppRuntime {
+  const runtime = useContext(RuntimeContext);
+  if (!runtime) {
+    throw new Error('useRuntime was called outside RuntimeContext');
+  }
+  return runtime;
+}
+
+export function useServices(): AppServices {
+  return useRuntime().services;
+}
+
+export function useApiClient(): ApiClient {
+  return useRuntime().apiClient;
+}
+
+export function useSession<Selection>(selector: (state: SessionState) => Selection): Selection {
+  return useStore(useRuntime().sessionStore, selector);
+}
+
+export function useSettings(): SettingsState {
+  return useStore(useRuntime().settingsStore);
+}
+
+export function useShowToast(): ToastState['showToast'] {
+  return useStore(useRuntime().toastStore, state => state.showToast);
+}
+
+export function useIsOnline(): boolean {
+  return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+}
