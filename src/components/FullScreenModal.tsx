@@ -1,0 +1,37 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Modal } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { NavigationBar } from './NavigationBar';
+import { Screen } from './Screen';
+
+interface FullScreenModalProps extends PropsWithChildren {
+  isOpen: boolean;
+  title: string;
+  onClose(): void;
+  trailing?: ReactNode;
+}
+
+/** A page above the current screen, for a choice that needs search, a keyboard or a long list. */
+export function FullScreenModal({
+  isOpen,
+  title,
+  onClose,
+  trailing,
+  children,
+}: FullScreenModalProps) {
+  const isMotionReduced = useReducedMotion();
+  return (
+    <Modal
+      aria-label={title}
+      visible={isOpen}
+      animationType={isMotionReduced ? 'none' : 'slide'}
+      navigationBarTranslucent
+      statusBarTranslucent
+      onRequestClose={onClose}>
+      <Screen>
+        <NavigationBar title={title} leading="close" onLeadingPress={onClose} trailing={trailing} />
+        {children}
+      </Screen>
+    </Modal>
+  );
+}

@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
+import { useServices } from '@/hooks/useRuntime';
+import { createStylesHook, fonts, spacing, typography } from '@/theme';
+
+// Raw HTML is off by default. Images would load from hosts outside the backend.
+const parser = MarkdownIt({ typographer: true }).disable(['image']);
+
+interface MarkdownProps {
+  children: string;
+}
+
+export function Markdown({ children }: MarkdownProps) {
+  const { links } = useServices();
+
+  function openLink(url: string): boolean {
+    if (/^https?:\/\//.test(url)) {
+      links.openUrl(url);
+    }
+    // False stops the library from opening the URL itself.
+    return false;
+  }
+
+  return (
+    <MarkdownDisplay markdownit={parser} style={useStyles()} onLinkPress={openLink}>
+      {children}
+    </MarkdownDisplay>
+  );
+}
+
+const useStyles = createStylesHook(colors => {
+  const heading = { ...typography.section, color: colors.text, marginTop: spacing.sm };
+  const block = { backgroundColor: colors.surfaceMuted, borderColor: colors.border };
+  return StyleSheet.create({
+    body: { ...typography.body, color: colors.textSecondary, gap: spacing.sm },
+    paragraph: { marginTop: 0, marginBottom: 0 },
+    heading1: heading,
+    heading2: heading,
+    heading3: heading,
+    strong: { color: colors.text, fontFamily: fonts.semibold, fontWeight: 'normal' },
+    em: { fontFamily: fonts.serifItalic, fontSize: 17, fontStyle: 'normal' },
+    link: { color: colors.accent },
+    hr: { backgroundColor: colors.border },
+    blockquote: block,
+    code_inline: block,
+    code_block: block,
+    fence: block,
+  });
+});
