@@ -1,0 +1,47 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type AuthStackParamList = {
+  SignIn: undefined;
+  VerifyCode: { email: string };
+  CreateProfile: undefined;
+};
+
+export type MainTabParamList = {
+  Guide: undefined;
+  SpotTab: undefined;
+  Collection: undefined;
+  Community: undefined;
+  Daily: undefined;
+};
+
+export type RootStackParamList = {
+  Main: NavigatorScreenParams<MainTabParamList> | undefined;
+  Auth: undefined;
+  GuideDetail: { typeId: string };
+  Spot: { typeId?: string } | undefined;
+  SpottingDetail: { spottingId: string };
+  Profile: undefined;
+  EditProfile: undefined;
+  StarHistory: undefined;
+  BlockedSpotters: undefined;
+  VerifyMembership: undefined;
+  /** Without a date, today's feature and the archive. */
+  DailyFeature: { date: string } | undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+export type AuthScreenProps<Name extends keyof AuthStackParamList> = NativeStackScreenProps<
+  AuthStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
