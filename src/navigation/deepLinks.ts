@@ -3,12 +3,12 @@ import type { NavigationAction, PathConfigMap } from '@react-navigation/native';
 import { URL_PREFIX } from '@/config/constants';
 import type { RootStackParamList } from './types';
 
-const PUBLIC_PATHS: PathConfigMap<RootStackParamList> = {
+export const PUBLIC_PATHS: PathConfigMap<RootStackParamList> = {
   Main: { screens: { Guide: 'guide', Collection: 'collection', Community: 'community' } },
   GuideDetail: 'guide/:typeId',
 };
 
-const ACCOUNT_PATHS: PathConfigMap<RootStackParamList> = {
+export const ACCOUNT_PATHS: PathConfigMap<RootStackParamList> = {
   DailyFeature: 'daily',
   Profile: 'profile',
   SpottingDetail: 'spottings/:spottingId',

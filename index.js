@@ -1,0 +1,14 @@
+// uuid needs crypto.getRandomValues, which Hermes lacks; this import must be first.
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { App } from '@/App';
+import { createNativeServices } from '@/services/native';
+import { name as appName } from './app.json';
+
+const services = createNativeServices();
+
+function Root() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => Root);
