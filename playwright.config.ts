@@ -1,0 +1,38 @@
+import { execFileSync } from 'node:child_process';
+import { defineConfig } from '@playwright/test';
+import type { CaptureOptions } from './tests/fixtures/captureScreen';
+
+const chromiumPath =
+  process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
+
+export default defineConfig<CaptureOptions>({
+  globalSetup: './tests/globalSetup.ts',
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: 2,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    // Far from UTC, so that code which confuses the two time zones fails.
+    timezoneId: 'Pacific/Honolulu',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: chromiumPath },
+  },
+  projects: [
+    { name: 'acceptance', testDir: 'tests/acceptance' },
+    { name: 'accessibility', testDir: 'tests/screenshots', use: { reducedMotion: 'reduce' } },
+    {
+      name: 'screenshots',
+      testDir: 'tests/screenshots',
+      use: {
+        reducedMotion: 'reduce',
+        deviceScaleFactor: 2,
+        screenshotDirectory: 'build/screenshots',
+      },
+    },
+  ],
+});
