@@ -1,6 +1,7 @@
 import type { HttpBindings } from '@hono/node-server';
 import type { Context } from 'hono';
 import { z } from 'zod';
+import countryNames from '../../src/assets/countryNames.json';
 import { HttpError } from './errors';
 import type { FaultInjector } from './faults';
 import type { ProfileRecord } from './records';
@@ -13,7 +14,7 @@ export interface ServerEnv {
 
 export type ServerContext = Context<ServerEnv>;
 
-const DEFAULT_PAGE_SIZE = 30;
+const DEFAULT_PAGE_SIZE = 50;
 const MAX_PAGE_SIZE = 100;
 
 const pageQuerySchema = z.object({
@@ -56,6 +57,12 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .refine(text => [...text].length >= minLength && [...text].length <= maxLength, {
       error: `length must be from ${minLength} to ${maxLength}`,
     });
+}
+
+export function assertCountryCode(code: string | null | undefined): void {
+  if (code && !(code in countryNames)) {
+    throw new HttpError('unknown_country', `country ${code} is not an ISO 3166-1 alpha-2 code`);
+  }
 }
 
 export function createSortKey(time: string, id: string): string {

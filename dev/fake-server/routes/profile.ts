@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { Page, ProfileInput, StarAward } from '@/services/api/types';
 import { insertProfile } from '../factories';
 import {
+  assertCountryCode,
   createSortKey,
   createTextSchema,
   paginate,
@@ -36,6 +37,7 @@ export const profileRoutes = new Hono<ServerEnv>()
     const { store } = context.var;
     const email = requireEmail(context);
     const input = await parseBody(context, profileInputSchema);
+    assertCountryCode(input.country);
     const profile =
       store.findProfileByEmail(email) ?? insertProfile(store, { email, country: null });
     return context.json(serializeProfile(store, Object.assign(profile, input)));

@@ -4,6 +4,7 @@ import type { AlbumEntry, Page, Spotting, SpottingInput } from '@/services/api/t
 import { HttpError } from '../errors';
 import { insertSpotting } from '../factories';
 import {
+  assertCountryCode,
   createSortKey,
   createTextSchema,
   paginate,
@@ -59,6 +60,7 @@ export const spottingRoutes = new Hono<ServerEnv>()
     const ownerId = requireProfile(context).id;
     const input = await parseBody(context, spottingInputSchema);
     store.getFormationType(input.typeId);
+    assertCountryCode(input.country);
     if (Date.parse(input.takenAt) > Date.now() + MAX_CLOCK_SKEW_MS) {
       throw new HttpError('taken_at_in_future', `takenAt ${input.takenAt} is in the future`);
     }
@@ -87,9 +89,9 @@ export const spottingRoutes = new Hono<ServerEnv>()
   .delete('/spottings/:id', context => {
     const { store } = context.var;
     const ownerId = requireProfile(context).id;
-    const spotting = store.spottings.find(({ id }) => id === context.req.param('id'));
-    if (spotting?.ownerId === ownerId) {
-      deleteSpotting(store, spotting);
+    const id = context.req.param('id');
+    if (store.spottings.some(spotting => spotting.id === id)) {
+      deleteSpotting(store, getOwnSpotting(store, id, ownerId));
     }
     return context.body(null, 204);
   })
