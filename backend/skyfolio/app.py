@@ -17,14 +17,27 @@ from skyfolio.core.redis import init_redis
 from skyfolio.core.request_logging import init_request_logging
 from skyfolio.core.schemas import StrictJSONProvider
 from skyfolio.core.security import init_security
+from skyfolio.guide import routes as guide_routes
+from skyfolio.guide.commands import guide_commands
+from skyfolio.media import routes as media_routes
 from skyfolio.media.storage import init_media_storage
+from skyfolio.moderation import routes as moderation_routes
+from skyfolio.outcomes import routes as outcome_routes
 from skyfolio.profiles import routes as profile_routes
 from skyfolio.settings import Settings
+from skyfolio.spottings import routes as spotting_routes
+from skyfolio.votes import routes as vote_routes
 
 BLUEPRINTS = [
     health.blueprint,
     auth_routes.blueprint,
     profile_routes.blueprint,
+    spotting_routes.blueprint,
+    media_routes.blueprint,
+    vote_routes.blueprint,
+    outcome_routes.blueprint,
+    moderation_routes.blueprint,
+    guide_routes.blueprint,
 ]
 
 
@@ -50,4 +63,5 @@ def create_app(settings: Settings | None = None) -> APIFlask:
 
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
+    app.cli.add_command(guide_commands)
     return app
