@@ -1,7 +1,17 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useDailyReminder } from '@/hooks/useDailyReminder';
+import { useGuideSync } from '@/hooks/useGuide';
 import { useProfileId, useProfileSync } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useRuntime';
+import { DailyFeatureScreen } from '@/screens/daily/DailyFeatureScreen';
+import { PastFeatureScreen } from '@/screens/daily/PastFeatureScreen';
+import { BlockedSpottersScreen } from '@/screens/profile/BlockedSpottersScreen';
+import { EditProfileScreen } from '@/screens/profile/EditProfileScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
+import { StarHistoryScreen } from '@/screens/profile/StarHistoryScreen';
+import { GuideDetailScreen } from '@/screens/guide/GuideDetailScreen';
+import { TypeComparisonScreen } from '@/screens/guide/TypeComparisonScreen';
+import { IdentifyScreen } from '@/screens/identify/IdentifyScreen';
 import { AuthNavigator } from './AuthNavigator';
 import { MainNavigator } from './MainNavigator';
 import type { RootStackParamList } from './types';
@@ -15,16 +25,26 @@ export function RootNavigator() {
   const isSignedIn = useProfileId() !== null;
   const isGuest = useSession(state => state.isGuest);
   useProfileSync();
+  useDailyReminder();
+  useGuideSync();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {(isSignedIn || isGuest) && (
         <Stack.Group>
           <Stack.Screen name="Main" component={MainNavigator} />
+          <Stack.Screen name="GuideDetail" component={GuideDetailScreen} />
+          <Stack.Screen name="TypeComparison" component={TypeComparisonScreen} />
+          <Stack.Screen name="Identify" component={IdentifyScreen} />
         </Stack.Group>
       )}
       {isSignedIn && (
         <Stack.Group>
           <Stack.Screen name="Profile" component={ProfileScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="StarHistory" component={StarHistoryScreen} />
+          <Stack.Screen name="BlockedSpotters" component={BlockedSpottersScreen} />
+          <Stack.Screen name="DailyFeature" component={DailyFeatureScreen} />
+          <Stack.Screen name="PastFeature" component={PastFeatureScreen} />
         </Stack.Group>
       )}
       {!isSignedIn && (

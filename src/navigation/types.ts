@@ -19,15 +19,16 @@ export type RootStackParamList = {
   Main: NavigatorScreenParams<MainTabParamList> | undefined;
   Auth: undefined;
   GuideDetail: { typeId: string };
+  TypeComparison: { typeId: string; otherTypeId: string };
+  Identify: undefined;
   Spot: { typeId?: string } | undefined;
   SpottingDetail: { spottingId: string };
   Profile: undefined;
   EditProfile: undefined;
   StarHistory: undefined;
   BlockedSpotters: undefined;
-  VerifyMembership: undefined;
-  /** Without a date, today's feature and the archive. */
-  DailyFeature: { date: string } | undefined;
+  DailyFeature: undefined;
+  PastFeature: { date: string };
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,5 +1,6 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { loadGuideStore, type GuideStore } from '@/store/guideStore';
 import { loadSessionStore, type SessionStore } from '@/store/sessionStore';
 import { loadSettingsStore, type SettingsStore } from '@/store/settingsStore';
 import { createToastStore, type ToastStore } from '@/store/toastStore';
@@ -15,6 +16,7 @@ export interface AppRuntime {
   services: AppServices;
   apiClient: ApiClient;
   queryClient: QueryClient;
+  guideStore: GuideStore;
   sessionStore: SessionStore;
   settingsStore: SettingsStore;
   toastStore: ToastStore;
@@ -40,7 +42,8 @@ function createQueryClient(): QueryClient {
 }
 
 export async function loadAppRuntime(services: AppServices): Promise<AppRuntime> {
-  const [sessionStore, settingsStore, isOnline] = await Promise.all([
+  const [guideStore, sessionStore, settingsStore, isOnline] = await Promise.all([
+    loadGuideStore(services.keyValueStorage),
     loadSessionStore(services),
     loadSettingsStore(services.keyValueStorage),
     services.networkMonitor.getIsOnline(),
@@ -73,7 +76,15 @@ export async function loadAppRuntime(services: AppServices): Promise<AppRuntime>
   });
 
   const toastStore = createToastStore();
-  const runtime = { services, apiClient, queryClient, sessionStore, settingsStore, toastStore };
+  const runtime = {
+    services,
+    apiClient,
+    queryClient,
+    guideStore,
+    sessionStore,
+    settingsStore,
+    toastStore,
+  };
   await persistCollection(queryClient, sessionStore, services.keyValueStorage);
   return { ...runtime, uploadQueues: createUploadQueues(runtime) };
 }

@@ -1,0 +1,33 @@
+import { getIllustration } from '@/assets/illustrations';
+import type { PhotoSource } from '@/components/Photo';
+import type { FormationType } from '@/services/api/types';
+import { getCountryName } from '@/utils/countries';
+
+export interface GalleryPhoto {
+  id: string;
+  credit: string;
+  source: PhotoSource;
+  /** The original, which is requested only when the photo is enlarged. */
+  fullSource: PhotoSource;
+  previewUrl?: string;
+}
+
+/** The illustration leads when there is no reference photo, or no signal to load one. */
+export function getGalleryPhotos(
+  type: FormationType,
+  isOnline: boolean
+): [GalleryPhoto, ...GalleryPhoto[]] {
+  const photos = type.referencePhotos.map(photo => ({
+    id: photo.id,
+    credit: `${photo.contributorName}, ${getCountryName(photo.country)}`,
+    source: { url: photo.displayUrl },
+    fullSource: { url: photo.imageUrl },
+    previewUrl: photo.thumbUrl,
+  }));
+  const [firstPhoto, ...otherPhotos] = photos;
+  if (isOnline && firstPhoto) {
+    return [firstPhoto, ...otherPhotos];
+  }
+  const source = { asset: getIllustration(type.id).image };
+  return [{ id: type.id, credit: 'Illustration', source, fullSource: source }, ...photos];
+}
