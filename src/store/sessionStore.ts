@@ -31,7 +31,10 @@ export async function loadSessionStore({
 }: Pick<AppServices, 'keyValueStorage' | 'tokenStorage'>): Promise<SessionStore> {
   const stored = await readEntry<StoredSession>(keyValueStorage, STORAGE_KEY);
   // iOS keeps keychain entries after an uninstall; without a stored session the token is stale.
-  const token = stored ? await tokenStorage.getToken() : null;
+  if (!stored) {
+    await tokenStorage.clearToken();
+  }
+  const token = await tokenStorage.getToken();
 
   return createStore<SessionState>((set, get) => {
     function updateSession(change: Partial<SessionState>): Promise<void> {
