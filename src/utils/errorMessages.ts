@@ -9,6 +9,7 @@ const MESSAGES_BY_CODE: Partial<Record<ApiErrorCode, string>> = {
   timeout: 'That took too long. Check your connection and try again.',
   service_unavailable: 'Skyfolio is having trouble right now. Please try again shortly.',
   rate_limited: 'Too many tries. Please wait a while.',
+  account_banned: 'This account was closed for breaking the community rules.',
   not_found: "This isn't available any more.",
 };
 

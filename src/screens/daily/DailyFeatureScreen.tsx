@@ -1,0 +1,24 @@
+import { NavigationBar } from '@/components/NavigationBar';
+import { OfflineBanner } from '@/components/OfflineBanner';
+import { Screen, ScreenScrollView } from '@/components/Screen';
+import { useProfile } from '@/hooks/useProfile';
+import { MembershipCard } from './MembershipCard';
+import { TodaysFeature } from './TodaysFeature';
+
+/** Opened from Profile and from the reminder, by members and non-members alike. */
+export function DailyFeatureScreen() {
+  const isMember = useProfile()?.isMember;
+  return (
+    <Screen>
+      <NavigationBar title="Daily feature" />
+      <OfflineBanner />
+      {isMember ? (
+        <TodaysFeature />
+      ) : (
+        <ScreenScrollView>
+          <MembershipCard />
+        </ScreenScrollView>
+      )}
+    </Screen>
+  );
+}
