@@ -1,10 +1,9 @@
-import type { PropsWithChildren } from 'react';
+import type { ComponentProps, PropsWithChildren } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
   View,
-  type ScrollViewProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
@@ -31,7 +30,10 @@ export function Screen({ isEdgeToEdge = false, style, children }: ScreenProps) {
 }
 
 /** Padded, scrolling content whose end clears the home indicator. */
-export function ScreenScrollView({ contentContainerStyle, ...props }: ScrollViewProps) {
+export function ScreenScrollView({
+  contentContainerStyle,
+  ...props
+}: ComponentProps<typeof ScrollView>) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (

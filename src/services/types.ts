@@ -153,6 +153,15 @@ export interface ImageCache {
   clear(): Promise<void>;
 }
 
+export interface DateTimePickerProps {
+  mode: 'date' | 'time';
+  /** What a screen reader says. */
+  label: string;
+  value: Date;
+  maximumDate?: Date;
+  onChange(date: Date): void;
+}
+
 /** Everything that the app needs from the device. The entry point passes it to `App`. */
 export interface AppServices {
   config: AppConfig;
@@ -171,5 +180,7 @@ export interface AppServices {
   socialAuth: SocialAuthService;
   splash: SplashService;
   tokenStorage: TokenStorage;
+  /** A compact control that shows `value` and opens the platform's picker. */
+  DateTimePicker: ComponentType<DateTimePickerProps>;
   SafeAreaProvider: ComponentType<PropsWithChildren>;
 }

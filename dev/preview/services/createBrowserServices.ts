@@ -1,6 +1,7 @@
 import type { AppServices } from '@/services/types';
 import { subscribeToSetting, useDeviceStore } from '../device/deviceStore';
 import { camera } from './camera';
+import { DateTimePicker } from './DateTimePicker';
 import { createFileStorage } from './fileStorage';
 import { imageCache } from './imageCache';
 import { imageProcessor } from './imageProcessor';
@@ -44,6 +45,7 @@ export async function createBrowserServices(): Promise<AppServices> {
     socialAuth,
     splash: { hide: async () => document.getElementById('splash')?.remove() },
     tokenStorage,
+    DateTimePicker,
     SafeAreaProvider: PhoneSafeAreaProvider,
   };
 }

@@ -5,6 +5,7 @@ import type { AppServices, CachedImageProps, SocialAuthorization } from '@/servi
 import { PHONE_SIZE } from '../device';
 import { server } from '../server';
 import { FakeCamera, FakePhotoPicker } from './camera';
+import { DateTimePicker } from './DateTimePicker';
 import { FakeFileStorage } from './fileStorage';
 import { createFakeImageProcessor } from './imageProcessor';
 import { FakeLinks } from './links';
@@ -56,6 +57,7 @@ export function createFakeServices() {
     },
     splash: { hide: jest.fn(async () => {}) },
     tokenStorage: new FakeTokenStorage(),
+    DateTimePicker,
     SafeAreaProvider: PhoneSafeAreaProvider,
   } satisfies AppServices;
 }

@@ -5,6 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import type { AppServices } from '@/services/types';
 import { camera } from './camera';
 import { parseAppConfig } from './config';
+import { DateTimePicker } from './DateTimePicker';
 import { fileStorage } from './fileStorage';
 import { haptics } from './haptics';
 import { imageCache } from './imageCache';
@@ -41,6 +42,7 @@ export function createNativeServices(): AppServices {
     socialAuth,
     splash: { hide: () => BootSplash.hide({ fade: true }) },
     tokenStorage,
+    DateTimePicker,
     SafeAreaProvider: DeviceSafeAreaProvider,
   };
 }
