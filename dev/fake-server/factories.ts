@@ -92,6 +92,7 @@ export function insertReferencePhoto(
     contributorName: 'Maya Lindqvist',
     country: 'SE',
     imageUrl: createMediaUrl(store, createMediaKey()),
+    displayUrl: createMediaUrl(store, createMediaKey()),
     thumbUrl: createMediaUrl(store, createMediaKey()),
     ...fields,
   };

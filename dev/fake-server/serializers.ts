@@ -21,7 +21,9 @@ export function getThumbUrl(store: Store, { thumbKey }: SpottingRecord): string 
 export function serializeProfile(store: Store, profile: ProfileRecord): Profile {
   const spottings = findPublishedSpottings(store, profile.id);
   const getTypeIds = (state: Spotting['state']) =>
-    [...new Set(spottings.filter(item => item.state === state).map(item => item.typeId))].sort();
+    store.guide.types
+      .map(({ id }) => id)
+      .filter(id => spottings.some(item => item.typeId === id && item.state === state));
   const collectedTypeIds = getTypeIds('confirmed');
   return {
     ...profile,

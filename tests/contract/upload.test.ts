@@ -48,6 +48,7 @@ describe('PUT /spottings/{id}', () => {
     ['unknown_type', { typeId: 'no-such-cloud' }],
     ['unknown_country', { country: 'ZZ' }],
     ['taken_at_in_future', { takenAt: '2999-01-01T00:00:00+00:00' }],
+    ['validation_error', { lat: 41.878 }],
     ['validation_error', { note: 'x'.repeat(281) }],
   ])('returns 400 %s for invalid input', async (expectedCode, input) => {
     await expectError(putSpotting(await createAccount(), input), 400, expectedCode);

@@ -25,6 +25,20 @@ describe('POST /spottings/{id}/votes', () => {
     await expectError(castVote(owner, await publishSpotting(owner)), 403, 'own_spotting');
   });
 
+  it.each(['agree', 'disagree'] as const)(
+    'rejects %s with the claimed type as a suggestion',
+    async verdict => {
+      const spotting = await publishSpotting(await createAccount());
+
+      const request = castVote(await createAccount(), spotting, {
+        verdict,
+        suggestedTypeId: 'cumulus',
+      });
+
+      await expectError(request, 400, 'validation_error');
+    }
+  );
+
   it('returns 409 for a second vote', async () => {
     const spotting = await publishSpotting(await createAccount());
     const voter = await createAccount();

@@ -28,15 +28,20 @@ function createCoordinateSchema(maxDegrees: number) {
 }
 
 const typeChangeSchema = z.object({ typeId: z.string() });
-const spottingInputSchema = typeChangeSchema.extend({
-  takenAt: z.iso.datetime({ offset: true }),
-  country: z.string().length(2),
-  lat: createCoordinateSchema(90),
-  lon: createCoordinateSchema(180),
-  note: createTextSchema(0, 280)
-    .nullish()
-    .transform(note => note || null),
-}) satisfies z.ZodType<SpottingInput>;
+const spottingInputSchema = typeChangeSchema
+  .extend({
+    takenAt: z.iso.datetime({ offset: true }),
+    country: z.string().length(2),
+    lat: createCoordinateSchema(90),
+    lon: createCoordinateSchema(180),
+    note: createTextSchema(0, 280)
+      .nullish()
+      .transform(note => note || null),
+  })
+  .refine(
+    ({ lat, lon }) => (lat === null) === (lon === null),
+    'lat and lon must be given together'
+  ) satisfies z.ZodType<SpottingInput>;
 
 export const spottingRoutes = new Hono<ServerEnv>()
   .get('/spottings', context => {
@@ -99,11 +104,13 @@ export const spottingRoutes = new Hono<ServerEnv>()
     const { store } = context.var;
     const entries: AlbumEntry[] = findPublishedSpottings(store, requireProfile(context).id)
       .filter(({ state }) => state === 'confirmed')
+      .sort((left, right) => Date.parse(left.takenAt) - Date.parse(right.takenAt))
       .map(item => ({
         typeId: item.typeId,
         spottingId: item.id,
         thumbUrl: getThumbUrl(store, item),
       }));
+    // A later entry replaces an earlier one, which leaves the latest of each type.
     const items = [...new Map(entries.map(entry => [entry.typeId, entry])).values()];
     return context.json({ items });
   });

@@ -8,11 +8,17 @@ import { castVote, hasVoted } from '../voting';
 import { isHiddenFrom } from './moderation';
 
 const feedQuerySchema = z.object({ order: z.enum(['newest', 'oldest']).optional() });
-const voteInputSchema = z.object({
-  verdict: z.enum(['agree', 'disagree']),
-  typeId: z.string(),
-  suggestedTypeId: z.string().nullish(),
-}) satisfies z.ZodType<VoteInput>;
+const voteInputSchema = z
+  .object({
+    verdict: z.enum(['agree', 'disagree']),
+    typeId: z.string(),
+    suggestedTypeId: z.string().nullish(),
+  })
+  .refine(
+    ({ verdict, typeId, suggestedTypeId }) =>
+      !suggestedTypeId || (verdict === 'disagree' && suggestedTypeId !== typeId),
+    'suggestedTypeId requires verdict=disagree and must differ from typeId'
+  ) satisfies z.ZodType<VoteInput>;
 
 export const voteRoutes = new Hono<ServerEnv>()
   .get('/feed', context => {
