@@ -1,0 +1,131 @@
+"""Clouds that are anchored to a mountain's summit."""
+
+import numpy as np
+
+from illustrations import lighting
+from illustrations.arrays import FloatArray, smoothstep
+from illustrations.land import Landscape, draw_landscape
+from illustrations.sky import render_sky
+from illustrations.view import SceneContext
+from illustrations.volume.fields import sample_billow_noise, sample_fractal_noise, sample_smooth_noise
+from illustrations.volume.grid import create_grid
+from illustrations.volume.lenses import Plate, build_lenses
+from illustrations.volume.march import Scattering
+from illustrations.volume.medium import Surface
+from illustrations.volume.mountain import Mountain, draw_mountain
+from illustrations.volume.renderer import Cloud, composite_cloud, render_cloud
+from illustrations.volume.telephoto import compress_sky
+
+
+def render_cap_cloud(context: SceneContext) -> FloatArray:
+    rng = context.rng
+    view = context.create_view(
+        lighting=compress_sky(lighting.GOLDEN, 2.2),
+        field_of_view_deg=30,
+        sun_azimuth_deg=-100,
+        sun_elevation_deg=11,
+        horizon_fraction=0.17,
+    )
+
+    def get_cone_height_km(x: FloatArray, y: FloatArray) -> FloatArray:
+        radius_km = np.hypot(x, y) + 1e-3
+        gullies = np.abs(sample_fractal_noise(rng, 2.2 * x / radius_km, 2.2 * y / radius_km, radius_km / 4))
+        return np.asarray(np.minimum(4.1 * np.exp(-radius_km / 3.4) - 0.5, 3.1) + 0.045 * gullies)
+
+    volcano = Mountain(
+        get_cone_height_km,
+        distance_km=15,
+        half_width_km=6.5,
+        roughness_km=0.03,
+        snow_line_km=1.45,
+        max_snow_slope=1.5,
+    )
+    sky = render_sky(view)
+    image, distance_km = draw_mountain(sky, view, volcano, rng, visibility_km=32)
+    grid = create_grid(
+        view, slope=(-0.2, 0.22), y_km=(12.4, 17.6), z_km=(2, 4.2), voxel_counts=(300, 180, 165)
+    )
+    plates = [
+        Plate(
+            x_km=0.05,
+            y_km=15,
+            z_km=2.95,
+            radius_km=2.35,
+            half_thickness_km=0.34,
+            arch_km=0.6,
+            depth_ratio=0.85,
+        ),
+        Plate(
+            x_km=0.15,
+            y_km=15,
+            z_km=3.28,
+            radius_km=2.15,
+            half_thickness_km=0.27,
+            arch_km=0.6,
+            depth_ratio=0.85,
+        ),
+        Plate(
+            x_km=0.1,
+            y_km=15,
+            z_km=3.55,
+            radius_km=1.6,
+            half_thickness_km=0.18,
+            arch_km=0.45,
+            depth_ratio=0.85,
+        ),
+    ]
+    cap = build_lenses(rng, grid, plates, scale_km=0.22, extinction_per_km=13)
+    layer = render_cloud(view, cap, max_distance_km=distance_km)
+    image = composite_cloud(image, view, layer, visibility_km=90, haze=sky)
+    return draw_landscape(image, view, Landscape.LAKE, rng)
+
+
+def render_banner_cloud(context: SceneContext) -> FloatArray:
+    rng = context.rng
+    view = context.create_view(
+        lighting=compress_sky(lighting.NOON, 2.2),
+        field_of_view_deg=29,
+        sun_azimuth_deg=102,
+        sun_elevation_deg=24,
+        horizon_fraction=-0.1,
+    )
+    summit_x_km, summit_km = -0.85, 2.65
+
+    def get_horn_height_km(x: FloatArray, y: FloatArray) -> FloatArray:
+        x = x - summit_x_km + 0.05 * sample_smooth_noise(rng, x / 1.3, y / 1.3)
+        # The distance to a square's centre gives four faces that meet in sharp ridges.
+        radius_km = np.maximum(np.abs(0.82 * x + 0.57 * y), np.abs(0.82 * y - 0.57 * x))
+        radius_km = np.hypot(radius_km, 0.07) - 0.07
+        horn_km = (summit_km + 0.3) * (0.6 * np.exp(-radius_km / 0.95) + 0.4 * np.exp(-radius_km / 2.6)) - 0.3
+        return np.asarray(
+            horn_km + 0.1 * sample_smooth_noise(rng, x / 2.0, y / 2.0) * smoothstep(0.6, 1.6, radius_km)
+        )
+
+    horn = Mountain(
+        get_horn_height_km,
+        distance_km=9,
+        half_width_km=4.0,
+        roughness_km=0.07,
+        snow_line_km=-0.3,
+        max_snow_slope=1.5,
+    )
+    sky = render_sky(view)
+    image, distance_km = draw_mountain(sky, view, horn, rng, visibility_km=70)
+    grid = create_grid(
+        view, slope=(-0.13, 0.38), y_km=(8, 10.2), z_km=(1.3, 3.3), voxel_counts=(330, 120, 150)
+    )
+    downwind_km = grid.x_km - summit_x_km
+    radius_km = 0.5 * smoothstep(-0.6, 0.5, downwind_km) * (1 - (downwind_km / 3.5).clip(0, 2) ** 1.3)
+    axis_km = summit_km - 0.03 - 0.95 * radius_km + 0.04 * sample_smooth_noise(rng, downwind_km / 1.3)
+    billows_km = 0.035 * sample_billow_noise(rng, grid.x_km / 0.55, grid.y_km / 0.45, grid.z_km / 0.4)
+    plume_km = radius_km - np.hypot(grid.y_km - 9.0, grid.z_km - axis_km) + billows_km
+    plume = Cloud(
+        grid,
+        np.minimum(plume_km, downwind_km - 0.05),
+        wispiness=0.5 + 0.5 * smoothstep(0.2, 2.2, downwind_km),
+        crisp=Surface(55, 0.02, 0.02, (0.9, 0.9, 0.9)),
+        wispy=Surface(4, 0.2, 0.065, (2.4, 1.1, 0.9)),
+        scattering=Scattering(shadow_ratio=0.15, diffusion_ratio=0.1),
+    )
+    layer = render_cloud(view, plume, max_distance_km=distance_km)
+    return composite_cloud(image, view, layer, visibility_km=90, haze=sky)

@@ -1,0 +1,114 @@
+"""Smooth accessory clouds that a growing tower lifts or pierces."""
+
+from dataclasses import replace
+
+import numpy as np
+from numpy.typing import ArrayLike
+
+from illustrations import lighting
+from illustrations.arrays import FloatArray
+from illustrations.land import Landscape, draw_landscape
+from illustrations.sky import render_sky
+from illustrations.view import SceneContext, View
+from illustrations.volume.grid import create_grid
+from illustrations.volume.heaps import build_heap
+from illustrations.volume.lenses import Plate, build_lenses
+from illustrations.volume.renderer import Cloud, composite_cloud, render_cloud
+from illustrations.volume.spheres import Tower
+from illustrations.volume.telephoto import compress_sky
+
+
+def _draw_veiled_heap(view: View, heap: Cloud, veil: Cloud, veil_albedo: ArrayLike) -> FloatArray:
+    """Draw all of `veil`, then `heap`, then the part of `veil` that is in front of `heap`."""
+    sky = render_sky(view)
+    heap_layer = render_cloud(view, heap)
+    front_layer = render_cloud(view, veil, max_distance_km=heap_layer.distance_km)
+    front_layer = replace(front_layer, opacity=front_layer.opacity * heap_layer.opacity)
+    image = sky
+    for layer, albedo in (
+        (render_cloud(view, veil), veil_albedo),
+        (heap_layer, 1.0),
+        (front_layer, veil_albedo),
+    ):
+        image = composite_cloud(image, view, layer, visibility_km=110, haze=sky, albedo=albedo)
+    return image
+
+
+def render_pileus(context: SceneContext) -> FloatArray:
+    rng = context.rng
+    view = context.create_view(
+        lighting=replace(compress_sky(lighting.NOON, 2.4), sunlight=np.array([1.45, 1.2, 0.9])),
+        field_of_view_deg=19,
+        sun_azimuth_deg=-100,
+        sun_elevation_deg=18,
+        pitch_deg=17.4,
+    )
+    heap_grid = create_grid(
+        view, slope=(-0.23, 0.23), y_km=(17, 23), z_km=(2, 7.2), voxel_counts=(380, 200, 220)
+    )
+    towers = [
+        Tower(x_km=0.0, y_km=20.0, top_km=6.7, radius_km=1.45, taper=0.92),
+        Tower(x_km=-1.8, y_km=19.2, top_km=5.2, radius_km=1.1),
+        Tower(x_km=1.8, y_km=19.0, top_km=5.2, radius_km=1.1),
+        Tower(x_km=0.3, y_km=18.6, top_km=4.6, radius_km=0.9),
+        Tower(x_km=-2.9, y_km=19.6, top_km=4.3, radius_km=0.95),
+        Tower(x_km=3.0, y_km=20.0, top_km=4.5, radius_km=0.95),
+    ]
+    heap = build_heap(rng, heap_grid, towers, base_km=1.5, scale_km=0.9, wispiness=0.03)
+    cap_grid = create_grid(
+        view, slope=(-0.15, 0.15), y_km=(18, 21.5), z_km=(6, 7.9), voxel_counts=(240, 120, 150)
+    )
+    plates = [
+        Plate(x_km=0.0, y_km=19.7, z_km=7.2, radius_km=2.4, half_thickness_km=0.22, arch_km=0.85),
+        Plate(x_km=0.1, y_km=19.7, z_km=7.52, radius_km=1.7, half_thickness_km=0.1, arch_km=0.48),
+    ]
+    cap = build_lenses(rng, cap_grid, plates, scale_km=0.2, extinction_per_km=4)
+    return _draw_veiled_heap(view, heap, cap, veil_albedo=1.3)
+
+
+def render_velum(context: SceneContext) -> FloatArray:
+    rng = context.rng
+    view = context.create_view(
+        lighting=compress_sky(lighting.GOLDEN, 1.5),
+        field_of_view_deg=31,
+        sun_azimuth_deg=112,
+        sun_elevation_deg=22,
+    )
+    heap_grid = create_grid(
+        view, slope=(-0.27, 0.27), y_km=(21, 27.5), z_km=(0.8, 8), voxel_counts=(380, 160, 230)
+    )
+    towers = [
+        Tower(x_km=0.7, y_km=24.5, top_km=7.4, radius_km=1.5, lean_km=-0.2, taper=0.8),
+        Tower(x_km=-1.7, y_km=24.2, top_km=6.1, radius_km=1.3, taper=0.8),
+        Tower(x_km=2.7, y_km=24.3, top_km=5.3, radius_km=1.1),
+        Tower(x_km=-0.3, y_km=23.0, top_km=2.8, radius_km=0.9),
+        Tower(x_km=-3.6, y_km=24.0, top_km=2.8, radius_km=0.95),
+        Tower(x_km=4.2, y_km=24.3, top_km=2.4, radius_km=0.85),
+    ]
+    heap = build_heap(rng, heap_grid, towers, base_km=1.0, scale_km=1.15, wispiness=0.05)
+    veil_grid = create_grid(
+        view, slope=(-0.35, 0.35), y_km=(19.5, 28), z_km=(3, 4.6), voxel_counts=(300, 150, 90)
+    )
+    plates = [
+        Plate(
+            x_km=-0.3,
+            y_km=23.6,
+            z_km=3.75,
+            radius_km=7.6,
+            half_thickness_km=0.2,
+            arch_km=0.1,
+            depth_ratio=0.45,
+        ),
+        Plate(
+            x_km=2.2,
+            y_km=23.5,
+            z_km=4.25,
+            radius_km=4.8,
+            half_thickness_km=0.08,
+            arch_km=0.05,
+            depth_ratio=0.45,
+        ),
+    ]
+    veil = build_lenses(rng, veil_grid, plates, scale_km=0.22, extinction_per_km=3)
+    image = _draw_veiled_heap(view, heap, veil, veil_albedo=(0.14, 0.17, 0.25))
+    return draw_landscape(image, view, Landscape.HILLS, rng)
