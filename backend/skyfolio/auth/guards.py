@@ -27,6 +27,9 @@ def require_session(view: Callable[P, R]) -> Callable[P, R]:
         if scheme.lower() != "bearer":
             raise create_unauthorized_error("the Authorization header has no bearer token")
         g.caller = authenticate_token(token)
+        if request.method != "GET":
+            # Returns the connection to the pool while a slow client sends the body.
+            db.session.commit()
         return view(*args, **kwargs)
 
     return APIScaffold().doc(security=SECURITY_SCHEME_NAME)(authenticated_view)

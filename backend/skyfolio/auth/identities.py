@@ -2,10 +2,10 @@
 
 import hashlib
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 
 from skyfolio.auth.models import EMAIL_ISSUER, AuthIdentity, BannedIdentity
-from skyfolio.core.database import db
+from skyfolio.core.database import acquire_advisory_lock, db
 from skyfolio.core.errors import ApiError, ErrorCode
 from skyfolio.profiles.models import Profile
 
@@ -26,7 +26,7 @@ def resolve_identity(issuer: str, subject: str, verified_email: str | None) -> A
     """
     identity_hash = hash_identity(issuer, subject)
     # Serializes concurrent first sign-ins, which have no row to lock.
-    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(identity_hash, 0))))
+    acquire_advisory_lock(f"identity:{identity_hash}")
     if db.session.get(BannedIdentity, identity_hash):
         raise ApiError(ErrorCode.ACCOUNT_BANNED, "the identity belongs to a banned account")
     if identity := find_identity(issuer, subject):

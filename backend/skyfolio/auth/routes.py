@@ -12,10 +12,11 @@ blueprint = APIBlueprint("auth", __name__, url_prefix="/auth")
 @blueprint.post("/code")
 @blueprint.input(CodeRequest)
 @blueprint.output({}, status_code=204)
-def request_code(json_data: CodeRequest) -> None:
+def request_code(json_data: CodeRequest) -> str:
     """E-mail a sign-in code. Known and unknown addresses get the same reply."""
     enforce_code_rate_limits(json_data.email)
     send_code(json_data.email, CodePurpose.SIGN_IN)
+    return ""
 
 
 @blueprint.post("/code/verify")
@@ -29,6 +30,7 @@ def verify_code(json_data: CodeVerification) -> AuthResult:
 @blueprint.post("/sign-out")
 @require_session
 @blueprint.output({}, status_code=204)
-def sign_out() -> None:
+def sign_out() -> str:
     """Revoke the token and close its sockets."""
     end_session(get_caller().session_id)
+    return ""

@@ -51,7 +51,8 @@ def create_session_token(profile: Profile) -> str:
     session_id = uuid.uuid4()
     expires_at = get_current_time() + SESSION_LIFETIME
     db.session.add(AuthSession(id=session_id, profile_id=profile.id, expires_at=expires_at))
-    return create_access_token(profile.auth_subject, additional_claims={"jti": str(session_id)})
+    claims = {"jti": str(session_id)}
+    return str(create_access_token(profile.auth_subject, additional_claims=claims))
 
 
 def authenticate_token(token: str) -> Caller:

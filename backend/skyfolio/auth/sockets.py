@@ -36,7 +36,7 @@ SOCKET_REGISTRY_TTL_SECONDS = 7 * 24 * 60 * 60
 
 def init_sockets(app: Flask, settings: Settings) -> None:
     channel = f"{settings.redis_key_prefix}:socketio"
-    socketio = SocketIO(
+    socketio = SocketIO(  # type: ignore[call-arg]
         app,
         async_mode="gevent" if monkey.is_module_patched("socket") else "threading",
         client_manager=RedisManager(

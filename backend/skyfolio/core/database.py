@@ -9,7 +9,7 @@ from typing import Annotated, Any, ClassVar
 from flask import Flask
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy import DateTime, Enum, MetaData, Text, func, make_url, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
@@ -70,3 +70,8 @@ def init_database(app: Flask, settings: Settings) -> None:
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+
+
+def acquire_advisory_lock(name: str) -> None:
+    """Serialize the transactions that use `name`, until the current one ends."""
+    db.session.execute(select(func.pg_advisory_xact_lock(func.hashtextextended(name, 0))))

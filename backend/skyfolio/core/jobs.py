@@ -17,11 +17,16 @@ logger = logging.getLogger(__name__)
 TASK_MODULES = [
     "skyfolio.auth.tasks",
     "skyfolio.media.tasks",
+    "skyfolio.spottings.tasks",
+    "skyfolio.votes.tasks",
 ]
 
 SCHEDULE_BY_TASK_NAME: dict[str, timedelta | crontab] = {
     "skyfolio.auth.tasks.delete_expired_credentials": crontab(minute=10),
     "skyfolio.media.tasks.delete_unreferenced_media": timedelta(minutes=5),
+    "skyfolio.spottings.tasks.create_missed_renditions": timedelta(minutes=5),
+    "skyfolio.spottings.tasks.expire_uploads": crontab(minute=20),
+    "skyfolio.votes.tasks.decide_missed_spottings": timedelta(seconds=30),
 }
 
 

@@ -24,7 +24,7 @@ def init_openapi(app: APIFlask) -> None:
         AUTO_AUTH_ERROR_RESPONSE=False,
         AUTO_404_RESPONSE=False,
     )
-    app.spec_processor(process_spec)
+    app.spec_processor(process_spec)  # type: ignore[arg-type]
     app.cli.add_command(export_openapi)
 
 

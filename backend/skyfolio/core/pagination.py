@@ -1,13 +1,14 @@
 """Keyset pagination over (time, id), whose cost does not depend on the page number."""
 
 import uuid
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from datetime import UTC, datetime
+from functools import lru_cache
 from typing import Any, NamedTuple
 
 from itsdangerous import BadData, base64_decode, base64_encode
 from pydantic import Field
-from sqlalchemy import Row, Select, tuple_
+from sqlalchemy import Integer, Row, Select, bindparam, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from skyfolio.core.database import db
@@ -27,6 +28,11 @@ class RowPage(NamedTuple):
     rows: Sequence[Row[*tuple[Any, ...]]]
     next_cursor: str | None
 
+    def to_dicts(self) -> list[dict[str, Any]]:
+        """Several times faster than `Row._asdict`, which looks up the names for every row."""
+        names = self.rows[0]._fields if self.rows else ()
+        return [dict(zip(names, row, strict=True)) for row in self.rows]
+
 
 def encode_cursor(time: datetime, row_id: uuid.UUID) -> str:
     return base64_encode(f"{time.isoformat()} {row_id}").decode()
@@ -41,6 +47,26 @@ def decode_cursor(cursor: str) -> tuple[datetime, uuid.UUID]:
         raise ApiError(ErrorCode.VALIDATION_ERROR, message, {"cursor": message}) from error
 
 
+@lru_cache(maxsize=128)
+def build_page_statement(
+    statement: Select[*tuple[Any, ...]],
+    time_column: InstrumentedAttribute[datetime],
+    id_column: InstrumentedAttribute[uuid.UUID],
+    ascending: bool,
+    has_cursor: bool,
+) -> Select[*tuple[Any, ...]]:
+    """Cached, because building a statement and its cache key costs more than executing it."""
+    if has_cursor:
+        sort_key = tuple_(time_column, id_column)
+        position = tuple_(
+            bindparam("cursor_time", type_=time_column.type),
+            bindparam("cursor_id", type_=id_column.type),
+        )
+        statement = statement.where(sort_key > position if ascending else sort_key < position)
+    order = (time_column, id_column) if ascending else (time_column.desc(), id_column.desc())
+    return statement.order_by(*order).limit(bindparam("row_limit", type_=Integer))
+
+
 def fetch_page(
     statement: Select[*tuple[Any, ...]],
     time_column: InstrumentedAttribute[datetime],
@@ -48,13 +74,19 @@ def fetch_page(
     query: PageQuery,
     *,
     ascending: bool = False,
+    parameters: Mapping[str, object] | None = None,
 ) -> RowPage:
-    """Order `statement` by the two columns, which it must select, and return one page of rows."""
+    """Order `statement` by the two columns, which it must select, and return one page of rows.
+
+    A frequent caller passes the same `statement` object each time, and its values in `parameters`.
+    """
+    values = {**(parameters or {}), "row_limit": query.limit + 1}
     if query.cursor:
-        sort_key, position = tuple_(time_column, id_column), decode_cursor(query.cursor)
-        statement = statement.where(sort_key > position if ascending else sort_key < position)
-    order = (time_column, id_column) if ascending else (time_column.desc(), id_column.desc())
-    rows = db.session.execute(statement.order_by(*order).limit(query.limit + 1)).all()
+        values["cursor_time"], values["cursor_id"] = decode_cursor(query.cursor)
+    statement = build_page_statement(
+        statement, time_column, id_column, ascending, bool(query.cursor)
+    )
+    rows = db.session.execute(statement, values).all()
     if len(rows) <= query.limit:
         return RowPage(rows, None)
     last_row = rows[query.limit - 1]

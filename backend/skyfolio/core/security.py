@@ -1,11 +1,18 @@
 """Security headers, cookie flags, the request size limit and proxy trust."""
 
-from flask import Flask, Response
+from collections.abc import Callable
+from functools import wraps
+from typing import ParamSpec, TypeVar
+
+from flask import Flask, Response, request
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from skyfolio.settings import Settings
 
-# A route that accepts files raises `request.max_content_length` before it reads the body.
+P = ParamSpec("P")
+R = TypeVar("R")
+
+# A route that accepts files raises this with `limit_request_size`.
 MAX_REQUEST_BYTES = 64 * 1024
 
 # A view that serves HTML or cacheable content sets its own value, which is kept.
@@ -38,3 +45,17 @@ def init_security(app: Flask, settings: Settings) -> None:
         app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
             app.wsgi_app, x_for=proxy_count, x_proto=proxy_count
         )
+
+
+def limit_request_size(max_bytes: int) -> Callable[[Callable[P, R]], Callable[P, R]]:
+    """Replace `MAX_REQUEST_BYTES` for a view. Place it above any decorator that reads the body."""
+
+    def decorate_view(view: Callable[P, R]) -> Callable[P, R]:
+        @wraps(view)
+        def limited_view(*args: P.args, **kwargs: P.kwargs) -> R:
+            request.max_content_length = max_bytes
+            return view(*args, **kwargs)
+
+        return limited_view
+
+    return decorate_view

@@ -28,7 +28,7 @@ def schedule_media_deletion(keys: Collection[str], due_at: datetime) -> None:
         statement = insert(MediaDeletion).on_conflict_do_update(
             index_elements=[MediaDeletion.key], set_={"due_at": due_at}
         )
-        db.session.execute(statement, [{"key": key, "due_at": due_at} for key in keys])
+        db.session.execute(statement, [{"key": key, "due_at": due_at} for key in set(keys)])
 
 
 def reserve_media_keys(keys: Collection[str]) -> None:

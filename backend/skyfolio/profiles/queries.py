@@ -1,32 +1,17 @@
-import uuid
-
-from sqlalchemy import ColumnElement, ScalarSelect, bindparam, func, select
+from sqlalchemy import func, select
 
 from skyfolio.core.database import db
 from skyfolio.guide.models import FormationType
 from skyfolio.profiles import schemas
 from skyfolio.profiles.models import Profile
-from skyfolio.spottings.models import IS_AWAITING_VOTES, IS_CONFIRMED, IS_PUBLISHED, Spotting
+from skyfolio.spottings.models import IS_AWAITING_VOTES, IS_CONFIRMED, IS_PUBLISHED
+from skyfolio.spottings.queries import IS_OWNED, select_latest_of_type
 from skyfolio.votes.stars import count_voter_stars_today
-
-IS_OWNED = Spotting.user_id == bindparam("profile_id", type_=Spotting.user_id.type)
-
-
-def select_spotting_of_type(state_condition: ColumnElement[bool]) -> ScalarSelect[uuid.UUID]:
-    """One index probe for each type, whatever the size of the collection."""
-    return (
-        select(Spotting.id)
-        .where(IS_OWNED, Spotting.type_id == FormationType.id, state_condition)
-        .order_by(Spotting.taken_at.desc(), Spotting.id.desc())
-        .limit(1)
-        .scalar_subquery()
-    )
-
 
 SELECT_TYPE_PROGRESS = select(
     FormationType.id,
-    select_spotting_of_type(IS_CONFIRMED).label("confirmed_id"),
-    select_spotting_of_type(IS_AWAITING_VOTES).label("awaiting_id"),
+    select_latest_of_type(IS_CONFIRMED).label("confirmed_id"),
+    select_latest_of_type(IS_AWAITING_VOTES).label("awaiting_id"),
 ).order_by(FormationType.sort_order)
 
 SELECT_SPOTTING_COUNT = select(func.count()).where(IS_OWNED, IS_PUBLISHED)

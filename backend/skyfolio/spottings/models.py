@@ -21,6 +21,10 @@ class SpottingState(StrEnum):
     CONFIRMED = auto()
     DISPUTED = auto()
 
+    @property
+    def is_decided(self) -> bool:
+        return self in (SpottingState.CONFIRMED, SpottingState.DISPUTED)
+
 
 class Spotting(Base):
     __tablename__ = "spottings"
@@ -76,7 +80,7 @@ class Spotting(Base):
     type_id: Mapped[str] = mapped_column(ForeignKey("formation_types.id"))
     image_key: Mapped[str | None]
     thumb_key: Mapped[str | None]
-    # The phone-width rendition, which a task creates after the upload.
+    # The phone-width rendition, which a task creates; `image_key` if that image is small enough.
     display_key: Mapped[str | None]
     taken_at: Mapped[datetime]
     taken_at_offset_minutes: Mapped[int] = mapped_column(default=0)
@@ -102,7 +106,7 @@ class Spotting(Base):
 
     @property
     def media_keys(self) -> list[str]:
-        return [key for key in (self.image_key, self.thumb_key, self.display_key) if key]
+        return sorted({key for key in (self.image_key, self.thumb_key, self.display_key) if key})
 
 
 # These conditions use literals, because a generic plan with a parameter skips partial indexes.

@@ -1,0 +1,26 @@
+from collections.abc import Callable
+from functools import cache
+from typing import ParamSpec, TypeVar
+
+from gevent import monkey
+from gevent.threadpool import ThreadPoolExecutor
+
+P = ParamSpec("P")
+R = TypeVar("R")
+
+NATIVE_THREAD_COUNT = 2
+
+
+@cache
+def get_executor() -> ThreadPoolExecutor:
+    return ThreadPoolExecutor(NATIVE_THREAD_COUNT)
+
+
+def run_cpu_bound(function: Callable[P, R], *args: P.args, **kwargs: P.kwargs) -> R:
+    """Call `function` without stalling a gevent worker's other requests.
+
+    Under gevent it runs on a native thread, which has no application context.
+    """
+    if monkey.is_module_patched("socket"):
+        return get_executor().submit(function, *args, **kwargs).result()
+    return function(*args, **kwargs)
