@@ -36,7 +36,7 @@ export type Fault = z.infer<typeof faultSchema>;
 export interface LoggedRequest {
   method: string;
   path: string;
-  query: Record<string, string>;
+  query: Partial<Record<string, string>>;
   /** The parsed JSON body, or undefined. */
   body: unknown;
 }

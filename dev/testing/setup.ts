@@ -12,11 +12,17 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 
 configure({ asyncUtilTimeout: ASYNC_QUERY_TIMEOUT_MS });
 
+/** React Native's types declare a timer as a number; under Jest it is Node's `Timeout`. */
+function unrefTimer(timer: number): number {
+  (timer as unknown as NodeJS.Timeout).unref();
+  return timer;
+}
+
 // The query cache's garbage-collection timers would keep Jest's process alive for five minutes.
-timeoutManager.setTimeoutProvider<NodeJS.Timeout>({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+timeoutManager.setTimeoutProvider<number>({
+  setTimeout: (callback, delayMs) => unrefTimer(setTimeout(callback, delayMs)),
   clearTimeout: timer => clearTimeout(timer),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => unrefTimer(setInterval(callback, delayMs)),
   clearInterval: timer => clearInterval(timer),
 });
 
