@@ -44,7 +44,9 @@ def parse_arguments() -> argparse.Namespace:
         if not 0.1 <= arguments.scale <= 2.0 or arguments.variant < 0:
             render.error("--scale must be between 0.1 and 2, and --variant must not be negative")
         if arguments.output is None and (arguments.scale != 1.0 or arguments.variant):
-            render.error("--scale and --variant require --output, so that they cannot replace the app's assets")
+            render.error(
+                "--scale and --variant require --output, so that they cannot replace the app's assets"
+            )
     return arguments
 
 

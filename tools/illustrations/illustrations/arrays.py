@@ -54,5 +54,7 @@ def resize_image(image: FloatArray, width_px: int, height_px: int) -> FloatArray
     if image.ndim == 3:
         channels = [resize_image(image[..., index], width_px, height_px) for index in range(image.shape[2])]
         return np.stack(channels, axis=-1)
-    resized = Image.fromarray(image.astype(np.float32)).resize((width_px, height_px), Image.Resampling.BILINEAR)
+    resized = Image.fromarray(image.astype(np.float32)).resize(
+        (width_px, height_px), Image.Resampling.BILINEAR
+    )
     return np.array(resized, dtype=np.float32)

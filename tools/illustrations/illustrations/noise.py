@@ -32,7 +32,7 @@ def create_worley_distance(
     cells = np.indices((cell_count,) * len(shape)).reshape(len(shape), -1).T
     points = (cells + 0.5 + jitter * rng.uniform(-0.5, 0.5, cells.shape)) % cell_count
     texels = np.indices(shape).reshape(len(shape), -1).T * (cell_count / np.array(shape))
-    distance, _ = KDTree(points, boxsize=cell_count).query(texels)
+    distance, _ = KDTree(points, boxsize=np.full(len(shape), float(cell_count))).query(texels)
     return np.asarray(distance, dtype=np.float32).reshape(shape)
 
 

@@ -29,3 +29,12 @@ def render_sun(view: View, radius_deg: float = 1.0, glare: float = 1.0) -> Float
     distance = view.sun_angle_deg / radius_deg
     profile = 6.0 * np.exp(-(distance**3)) + glare * 2.0 / (1.0 + distance**2) ** 1.15
     return np.asarray(profile[..., None] * view.lighting.sunlight, dtype=np.float32)
+
+
+def render_stars(view: View, rng: np.random.Generator, star_count: int = 260) -> FloatArray:
+    """Radiance to add for stars, which fade towards the horizon."""
+    stars = np.zeros((view.height_px, view.width_px), dtype=np.float32)
+    rows, columns = rng.integers(0, stars.shape, (star_count, 2)).T
+    stars[rows, columns] = 0.12 * np.exp(rng.standard_normal(star_count)) * view.pixel_scale**2
+    visible = blur_image(stars, 0.75 * view.pixel_scale) * smoothstep(8.0, 28.0, view.elevation_deg)
+    return np.asarray(visible[..., None] * np.array([0.85, 0.92, 1.0]))

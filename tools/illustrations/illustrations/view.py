@@ -89,7 +89,9 @@ class View:
         """Return the (column, row) of each point; points behind the camera land far outside the image."""
         local = points @ self.basis.T
         pixel_size = np.maximum(local[..., 1], 1e-6) * self.pixel_angle_rad
-        return self.width_px / 2.0 + local[..., 0] / pixel_size, self.height_px / 2.0 - local[..., 2] / pixel_size
+        return self.width_px / 2.0 + local[..., 0] / pixel_size, self.height_px / 2.0 - local[
+            ..., 2
+        ] / pixel_size
 
 
 @dataclass(frozen=True)
@@ -116,8 +118,16 @@ class SceneContext:
             field_of_view_deg *= self.rng.uniform(0.9, 1.15)
             horizon_fraction += self.rng.uniform(0.02, 0.07)
         if pitch_deg is None:
-            image_height = 2.0 * math.tan(math.radians(field_of_view_deg / 2.0)) * self.height_px / self.width_px
+            image_height = (
+                2.0 * math.tan(math.radians(field_of_view_deg / 2.0)) * self.height_px / self.width_px
+            )
             pitch_deg = math.degrees(math.atan((0.5 - horizon_fraction) * image_height))
         return View(
-            self.width_px, self.height_px, field_of_view_deg, pitch_deg, sun_azimuth_deg, sun_elevation_deg, lighting
+            self.width_px,
+            self.height_px,
+            field_of_view_deg,
+            pitch_deg,
+            sun_azimuth_deg,
+            sun_elevation_deg,
+            lighting,
         )

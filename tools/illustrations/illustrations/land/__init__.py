@@ -2,5 +2,6 @@
 
 from illustrations.land.landscapes import Landscape, Terrain
 from illustrations.land.renderer import Weather, draw_landscape
+from illustrations.land.trees import draw_treetops
 
-__all__ = ["Landscape", "Terrain", "Weather", "draw_landscape"]
+__all__ = ["Landscape", "Terrain", "Weather", "draw_landscape", "draw_treetops"]

@@ -37,7 +37,15 @@ class Landscape(Enum):
     PLAIN = Terrain(0.022, 0.1, 20.0, 9.0, CROPS, rolling_height_km=0.002, tree_cover=0.07, has_fields=True)
     SEA = Terrain(0.02, 0.3, 13.0, 5.0, MOOR, ruggedness=0.3, shore_distance_km=99.0, wave_slope=0.05)
     LAKE = Terrain(
-        0.004, 0.26, 9.0, 4.0, MOOR, tree_cover=0.9, has_conifers=True, shore_distance_km=1.1, wave_slope=0.004
+        0.004,
+        0.26,
+        9.0,
+        4.0,
+        MOOR,
+        tree_cover=0.9,
+        has_conifers=True,
+        shore_distance_km=1.1,
+        wave_slope=0.004,
     )
     MOUNTAINS = Terrain(0.5, 1.9, 22.0, 9.0, MOOR, rolling_height_km=0.11, ruggedness=1.0, snow_line_km=1.25)
     SNOW = Terrain(
@@ -52,6 +60,8 @@ class Landscape(Enum):
         has_conifers=True,
         snow_line_km=-1.0,
     )
-    FOREST = Terrain(0.085, 0.42, 10.0, 4.5, MOOR, rolling_height_km=0.024, tree_cover=0.85, has_conifers=True)
+    FOREST = Terrain(
+        0.085, 0.42, 10.0, 4.5, MOOR, rolling_height_km=0.024, tree_cover=0.85, has_conifers=True
+    )
     TOWN = Terrain(0.04, 0.25, 14.0, 7.0, GRASS, rolling_height_km=0.003, tree_cover=0.5, has_buildings=True)
     DESERT = Terrain(0.05, 0.75, 17.0, 5.0, SAND, rolling_height_km=0.008, ruggedness=1.0)

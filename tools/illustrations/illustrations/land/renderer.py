@@ -74,13 +74,17 @@ def draw_landscape(
     half_width_deg = float(np.abs(view.azimuth_deg[in_range]).max()) + 1.0
     azimuth_rad = np.radians(np.arange(-half_width_deg, half_width_deg, step_deg, dtype=np.float32))
     row_edges_deg = np.arange(view.elevation_deg.min() - 2.0 * step_deg, MAX_ELEVATION_DEG, step_deg)
-    nearest_km = 0.5 * terrain.observer_height_km / np.tan(np.radians(max(-row_edges_deg[0], 2.0)))
-    distance_km = np.geomspace(nearest_km, MAX_DISTANCE_KM, int(500 + 1000 * view.pixel_scale), dtype=np.float32)
+    nearest_km = 0.3 * terrain.observer_height_km / np.tan(np.radians(max(-row_edges_deg[0], 2.0)))
+    distance_km = np.geomspace(
+        nearest_km, MAX_DISTANCE_KM, int(500 + 1000 * view.pixel_scale), dtype=np.float32
+    )
     x, y = np.outer(np.sin(azimuth_rad), distance_km), np.outer(np.cos(azimuth_rad), distance_km)
 
     surface = create_surface(rng, terrain, x, y)
     patches = sample_noise(rng, x / 3.0, y / 3.0, 2.2)
-    radiance = _shade_surface(view, surface, azimuth_rad, distance_km, 0.45 + 0.55 * smoothstep(-1, 0.3, patches))
+    radiance = _shade_surface(
+        view, surface, azimuth_rad, distance_km, 0.45 + 0.55 * smoothstep(-1, 0.3, patches)
+    )
     # Water already reflects a hazy sky, so it receives no haze of its own.
     haze = (1.0 - np.exp(-distance_km / weather.visibility_km)) * (1.0 - surface.water_mask)
     opacity = np.ones_like(haze)
@@ -91,11 +95,16 @@ def draw_landscape(
         opacity *= smoothstep(1.15, 0.6, surface.height_km / weather.cloud_base_km + 0.1 * patches)
     samples = np.dstack([radiance * (1.0 - haze)[..., None], haze, surface.water_mask, np.ones_like(haze)])
     elevation_deg = np.degrees(np.arctan((surface.height_km - terrain.observer_height_km) / distance_km))
+    elevation_deg[:, 0] = -90.0
     elevation_deg[:, -1] = np.maximum(elevation_deg[:, -1], 0.0)
     panorama = _project_samples(samples * opacity[..., None], elevation_deg, row_edges_deg)
 
-    coordinates = np.array([view.azimuth_deg + half_width_deg, view.elevation_deg - row_edges_deg[0]]) / step_deg
-    layers = np.dstack([ndimage.map_coordinates(panorama[..., index], coordinates, order=1) for index in range(6)])
+    coordinates = (
+        np.array([view.azimuth_deg + half_width_deg, view.elevation_deg - row_edges_deg[0]]) / step_deg
+    )
+    layers = np.dstack(
+        [ndimage.map_coordinates(panorama[..., index], coordinates, order=1) for index in range(6)]
+    )
     land, haze_weight, water_mask, alpha = layers[..., :3], layers[..., 3:4], layers[..., 4], layers[..., 5:]
     horizon_color = _get_horizon_color(image, view)
     # Air close to the ground scatters bluer light than the long path to the horizon does.

@@ -61,13 +61,19 @@ def _create_canopy(
     for spacing_km in (TREE_SPACING_KM, TREE_SPACING_KM * 1.37):
         cells = _create_cells(rng, x, y, spacing_km * (0.7 if terrain.has_conifers else 1.0))
         radius = np.hypot(cells.offset_u, cells.offset_v) / (0.32 + 0.18 * cells.random[..., 0])
-        crown = np.maximum(1.0 - radius, 0.0) * 2.2 if terrain.has_conifers else np.maximum(1 - radius**2, 0) ** 0.5
+        crown = (
+            np.maximum(1.0 - radius, 0.0) * 2.2
+            if terrain.has_conifers
+            else np.maximum(1 - radius**2, 0) ** 0.5
+        )
         height_km = spacing_km * (0.35 + 0.35 * cells.random[..., 0]) * crown
         canopy = np.maximum(canopy, height_km * (cells.random[..., 1] < density))
-    return canopy * rng.uniform(0.82, 1.1, x.shape).astype(np.float32)
+    return canopy * rng.spawn(1)[0].uniform(0.82, 1.1, x.shape).astype(np.float32)
 
 
-def _create_buildings(rng: np.random.Generator, x: FloatArray, y: FloatArray) -> tuple[FloatArray, FloatArray]:
+def _create_buildings(
+    rng: np.random.Generator, x: FloatArray, y: FloatArray
+) -> tuple[FloatArray, FloatArray]:
     """Return heights in km and albedo: pitched roofs, with towers around a centre 2.6 km away."""
     cells = _create_cells(rng, x, y, BUILDING_SPACING_KM)
     centrality = np.exp(-(((x - rng.uniform(-0.6, 0.6)) / 0.45) ** 2) - ((y - 2.6) / 0.4) ** 2)

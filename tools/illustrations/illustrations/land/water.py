@@ -22,14 +22,18 @@ def render_water(image: FloatArray, view: View, terrain: Terrain, rng: np.random
     waves = sample_noise(rng, x / wave_size_km, y / wave_size_km, 1.1) * np.minimum(depression / 0.04, 1.0)
     gusts = sample_noise(rng, x / (40.0 * wave_size_km), y / (15.0 * wave_size_km), 1.6)
     rows, columns = np.indices(depression.shape, dtype=np.float32)
-    shore_row = view.horizon_row + terrain.observer_height_km / terrain.shore_distance_km / view.pixel_angle_rad
+    shore_row = (
+        view.horizon_row + terrain.observer_height_km / terrain.shore_distance_km / view.pixel_angle_rad
+    )
 
     reflection = np.zeros_like(rays)
     for facet in np.linspace(0.0, 2.0, FACET_SAMPLE_COUNT):
         slope = terrain.wave_slope * np.abs(facet + 0.7 * waves + 0.25 * gusts)
         source_rows = 2.0 * shore_row - rows - first_row - 2.0 * slope / view.pixel_angle_rad
         coordinates = np.array([np.minimum(source_rows, view.horizon_row - 2.0), columns + 2.0 * waves])
-        mirrored = [ndimage.map_coordinates(image[..., c], coordinates, order=1, mode="nearest") for c in range(3)]
+        mirrored = [
+            ndimage.map_coordinates(image[..., c], coordinates, order=1, mode="nearest") for c in range(3)
+        ]
         fresnel = 0.02 + 0.8 * (1.0 - np.minimum(depression + 1.5 * slope, 1.0)) ** 5
         reflection += np.dstack(mirrored) * fresnel[..., None] / FACET_SAMPLE_COUNT
     water = np.zeros_like(image)

@@ -1,0 +1,1 @@
+"""Renderers for clouds that are thin compared with their width."""

@@ -1,0 +1,1 @@
+"""Refraction and diffraction of sunlight by ice crystals and water droplets."""
