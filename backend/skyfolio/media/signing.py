@@ -1,6 +1,7 @@
 """Signed, expiring image URLs."""
 
 import hashlib
+import hmac
 import time
 from enum import StrEnum, auto
 from functools import cache
@@ -58,5 +59,5 @@ def create_signed_url(key: str, audience: Audience = Audience.PUBLIC) -> str:
 
 def verify_signature(key: str, audience: Audience, expires: int, signature: str) -> bool:
     signed_value = f"{get_directory(key)}?audience={audience}&expires={expires}"
-    signer = get_signer(get_settings().secret_key)
-    return expires > time.time() and signer.verify_signature(signed_value, signature)
+    expected_signature = get_signer(get_settings().secret_key).get_signature(signed_value)
+    return expires > time.time() and hmac.compare_digest(expected_signature, signature.encode())
