@@ -1,4 +1,5 @@
 import axios, { isAxiosError, type AxiosInstance } from 'axios';
+import type { AuthResult } from '@/services/api/types';
 import { waitForSignInCode } from './inbox';
 
 export interface ServerUrls {
@@ -6,9 +7,8 @@ export interface ServerUrls {
   inboxUrl: string;
 }
 
-export interface Session {
+export interface Session extends AuthResult {
   email: string;
-  token: string;
   /** Sends requests to the API as this account. */
   http: AxiosInstance;
 }
@@ -34,6 +34,6 @@ export async function signInWithCode(urls: ServerUrls, email: string): Promise<S
   const code = await waitForSignInCode(urls.inboxUrl, email, () =>
     guestHttp.post('/auth/code', { email })
   );
-  const { data } = await guestHttp.post<{ token: string }>('/auth/code/verify', { email, code });
-  return { email, token: data.token, http: createHttpClient(urls.apiUrl, data.token) };
+  const { data } = await guestHttp.post<AuthResult>('/auth/code/verify', { email, code });
+  return { ...data, email, http: createHttpClient(urls.apiUrl, data.token) };
 }

@@ -37,12 +37,13 @@ textarea {
   position: fixed;
   z-index: 10000;
   pointer-events: none;
-  backdrop-filter: blur(16px) grayscale(1) invert(1) contrast(100);
+  backdrop-filter: grayscale(1) invert(1) contrast(100);
 }
 
 .status-bar {
   inset: 0 0 auto;
   height: 47px;
+  backdrop-filter: blur(16px) grayscale(1) invert(1) contrast(100);
   mask: url('./status-bar.svg') center / contain no-repeat;
 }
 

@@ -5,7 +5,7 @@ import { createAirplaneModePlugin } from './plugins/airplaneMode.mts';
 import { createWorkletsPlugin } from './plugins/worklets.mts';
 
 const previewDirectory = import.meta.dirname;
-const pageNames = ['index.html', 'app.html', 'oauth-callback.html'];
+const pageNames = ['index.html', 'app.html', 'setup.html', 'oauth-callback.html'];
 
 export default defineConfig({
   root: previewDirectory,
@@ -14,7 +14,12 @@ export default defineConfig({
   clearScreen: false,
   plugins: [createWorkletsPlugin(), rnw(), createAirplaneModePlugin()],
   resolve: { alias: { '@': path.join(previewDirectory, '../../src') } },
-  optimizeDeps: { rolldownOptions: { plugins: [createWorkletsPlugin()] } },
+  optimizeDeps: {
+    // Each icon is its own entry point, so a new one would otherwise rebuild every dependency.
+    exclude: ['lucide-react-native'],
+    include: ['react-native-svg'],
+    rolldownOptions: { plugins: [createWorkletsPlugin()] },
+  },
   build: {
     chunkSizeWarningLimit: 4096,
     rolldownOptions: { input: pageNames.map(name => path.join(previewDirectory, name)) },

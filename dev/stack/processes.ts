@@ -70,7 +70,7 @@ export function definePreview(target: PreviewTarget, viteArguments = ['dev']): P
     name: 'preview',
     command: ['vite', ...viteArguments, ...VITE_CONFIG_ARGUMENTS, '--port', port, '-l', 'warn'],
     env: { API_URL: target.apiUrl, INBOX_URL: target.inboxUrl },
-    readyUrl: `${target.previewUrl}/preview/blank.html`,
+    readyUrl: `${target.previewUrl}/preview/app.html`,
   };
 }
 

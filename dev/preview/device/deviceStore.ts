@@ -1,6 +1,8 @@
 import { create } from 'zustand';
 import { persist } from 'zustand/middleware';
-import { DEVICE_STORAGE_KEY, type DeviceState } from './types';
+import type { DeviceState } from './types';
+
+const DEVICE_STORAGE_KEY = 'device';
 
 const INITIAL_STATE: DeviceState = {
   cameraPermission: 'requestable',

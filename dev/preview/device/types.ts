@@ -1,8 +1,6 @@
+import type { AuthResult } from '@/services/api/types';
 import type { LocalNotification, PermissionStatus } from '@/services/types';
 import type { Coordinates } from '@/types/media';
-
-export const DEVICE_STORAGE_KEY = 'device';
-export const TOKEN_STORAGE_KEY = 'keychain:token';
 
 export type PermissionName = 'cameraPermission' | 'locationPermission' | 'notificationPermission';
 
@@ -45,5 +43,7 @@ export interface DeviceControls {
 declare global {
   interface Window {
     device: DeviceControls;
+    /** Defined by setup.html only. */
+    prepareDevice(settings: Partial<DeviceState>, authResult?: AuthResult): Promise<void>;
   }
 }

@@ -2,6 +2,7 @@ import type { Spotting } from '@/services/api/types';
 import { findSignInCode, listMessages } from '../../client/inbox';
 import { createHttpClient, signInWithCode } from '../../client/session';
 import { useDeviceStore } from '../device/deviceStore';
+import { storeSession } from '../device/storeSession';
 import { tokenStorage } from '../services/storage';
 
 const SERVER_URLS = { apiUrl: window.origin, inboxUrl: `${window.origin}/inbox` };
@@ -15,7 +16,8 @@ function assertOnline(): void {
 
 export async function signInDevice(email: string): Promise<void> {
   assertOnline();
-  await tokenStorage.setToken((await signInWithCode(SERVER_URLS, email)).token);
+  const { token, profile } = await signInWithCode(SERVER_URLS, email);
+  await storeSession({ token, profile });
 }
 
 export async function getLatestCode(): Promise<{ code: string; email?: string } | null> {

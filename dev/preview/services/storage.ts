@@ -1,7 +1,7 @@
 import type { KeyValueStorage, TokenStorage } from '@/services/types';
-import { TOKEN_STORAGE_KEY } from '../device/types';
 
 const KEY_PREFIX = 'app:';
+const TOKEN_STORAGE_KEY = 'keychain:token';
 
 export const keyValueStorage: KeyValueStorage = {
   getItem: async key => localStorage.getItem(KEY_PREFIX + key),
