@@ -9,17 +9,28 @@ interface BadgeProps {
   /** Use `overlay` for a label on a photo. */
   tone?: Tone;
   icon?: LucideIcon;
+  /** Tighter, for a thumbnail. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps) {
+export function Badge({ label, tone = 'neutral', icon, isCompact = false, style }: BadgeProps) {
   const { colors } = useTheme();
   const { foreground, background } = tones[tone];
   const fill = tone === 'star' ? foreground : undefined;
   return (
-    <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
+    <View
+      style={[
+        styles.badge,
+        isCompact && styles.compact,
+        { backgroundColor: colors[background] },
+        style,
+      ]}>
       {icon && <Icon icon={icon} size={12} color={foreground} fill={fill} strokeWidth={2.5} />}
-      <Text variant="badge" color={foreground} style={styles.label}>
+      <Text
+        variant="badge"
+        color={foreground}
+        style={[styles.label, isCompact && styles.compactLabel]}>
         {label}
       </Text>
     </View>
@@ -36,5 +47,7 @@ const styles = StyleSheet.create({
     paddingVertical: 3,
     borderRadius: radius.card,
   },
+  compact: { gap: 3, paddingHorizontal: 6, paddingVertical: 2 },
   label: { flexShrink: 1 },
+  compactLabel: { fontSize: 11, letterSpacing: -0.2 },
 });

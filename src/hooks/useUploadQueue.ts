@@ -26,3 +26,10 @@ export function useQueueState<Selection>(selector: (state: QueueState) => Select
 export function usePendingUploadCount(): number {
   return useQueueState(state => state.items.length);
 }
+
+/** The sent fraction of the spotting's photo, which is 0 unless it is the active upload. */
+export function useUploadFraction(spottingId: string): number {
+  return useQueueState(({ progress }) =>
+    progress?.activeSpottingId === spottingId ? progress.activeFraction : 0
+  );
+}

@@ -3,6 +3,8 @@ import { useDailyReminder } from '@/hooks/useDailyReminder';
 import { useGuideSync } from '@/hooks/useGuide';
 import { useProfileId, useProfileSync } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useRuntime';
+import { AlbumScreen } from '@/screens/collection/AlbumScreen';
+import { SpottingDetailScreen } from '@/screens/collection/SpottingDetailScreen';
 import { DailyFeatureScreen } from '@/screens/daily/DailyFeatureScreen';
 import { PastFeatureScreen } from '@/screens/daily/PastFeatureScreen';
 import { BlockedSpottersScreen } from '@/screens/profile/BlockedSpottersScreen';
@@ -12,6 +14,7 @@ import { StarHistoryScreen } from '@/screens/profile/StarHistoryScreen';
 import { GuideDetailScreen } from '@/screens/guide/GuideDetailScreen';
 import { TypeComparisonScreen } from '@/screens/guide/TypeComparisonScreen';
 import { IdentifyScreen } from '@/screens/identify/IdentifyScreen';
+import { SpotScreen } from '@/screens/spot/SpotScreen';
 import { AuthNavigator } from './AuthNavigator';
 import { MainNavigator } from './MainNavigator';
 import type { RootStackParamList } from './types';
@@ -39,6 +42,9 @@ export function RootNavigator() {
       )}
       {isSignedIn && (
         <Stack.Group>
+          <Stack.Screen name="Spot" component={SpotScreen} options={SLIDE_UP_OPTIONS} />
+          <Stack.Screen name="Album" component={AlbumScreen} />
+          <Stack.Screen name="SpottingDetail" component={SpottingDetailScreen} />
           <Stack.Screen name="Profile" component={ProfileScreen} />
           <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           <Stack.Screen name="StarHistory" component={StarHistoryScreen} />

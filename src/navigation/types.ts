@@ -22,6 +22,7 @@ export type RootStackParamList = {
   TypeComparison: { typeId: string; otherTypeId: string };
   Identify: undefined;
   Spot: { typeId?: string } | undefined;
+  Album: undefined;
   SpottingDetail: { spottingId: string };
   Profile: undefined;
   EditProfile: undefined;

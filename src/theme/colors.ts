@@ -6,6 +6,8 @@ const photoColors = {
   nightMuted: '#1E293B',
   backdrop: 'rgba(2, 6, 23, 0.55)',
   starFill: '#FBBF24',
+  agreeFill: '#16A34A',
+  disagreeFill: '#DC2626',
   transparent: 'transparent',
 };
 

@@ -46,6 +46,16 @@ export class QueueStorage {
     await this.deleteFiles(spottingId);
   }
 
+  /** On a full disk the entry is removed with no tombstone, so that deleting still frees space. */
+  async writeTombstone(spottingId: string): Promise<void> {
+    try {
+      await this.writeEntry({ spottingId, state: 'deleted' });
+    } catch {
+      return this.removeEntry(spottingId);
+    }
+    await this.deleteFiles(spottingId);
+  }
+
   /** Writes the files before the entry. After a failure, neither is left. */
   async addEntry(entry: QueueEntry, photoUris: PhotoUris): Promise<void> {
     try {
@@ -73,12 +83,6 @@ export class QueueStorage {
     return form;
   }
 
-  /** Never rejects: `deleteOrphanFiles` removes a file that is left behind. */
-  async deleteFiles(spottingId: string): Promise<void> {
-    const fileNames = PHOTO_VARIANTS.map(variant => this.getFileName(spottingId, variant));
-    await Promise.allSettled(fileNames.map(name => this.services.fileStorage.deleteFile(name)));
-  }
-
   /** Deletes this account's files that have no entry, which an interrupted write leaves. */
   async deleteOrphanFiles(): Promise<void> {
     const { fileStorage } = this.services;
@@ -97,6 +101,12 @@ export class QueueStorage {
     const spottingIds = await this.listSpottingIds();
     await Promise.all(spottingIds.map(spottingId => this.removeEntry(spottingId)));
     await this.deleteOrphanFiles();
+  }
+
+  /** Never rejects: `deleteOrphanFiles` removes a file that is left behind. */
+  private async deleteFiles(spottingId: string): Promise<void> {
+    const fileNames = PHOTO_VARIANTS.map(variant => this.getFileName(spottingId, variant));
+    await Promise.allSettled(fileNames.map(name => this.services.fileStorage.deleteFile(name)));
   }
 
   private getFileName(spottingId: string, variant: PhotoVariant): string {

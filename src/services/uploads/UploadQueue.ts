@@ -95,8 +95,7 @@ export class UploadQueue {
       return;
     }
     this.store.setState(({ tombstoneIds }) => ({ tombstoneIds: [...tombstoneIds, spottingId] }));
-    await this.storage.writeEntry({ spottingId, state: 'deleted' });
-    await this.storage.deleteFiles(spottingId);
+    await this.storage.writeTombstone(spottingId);
     this.sendTombstone(spottingId);
   }
 

@@ -1,0 +1,23 @@
+import type { ComponentProps } from 'react';
+import { FullScreenModal } from '../FullScreenModal';
+import { TypePickerList } from './TypePickerList';
+
+interface TypePickerProps extends ComponentProps<typeof TypePickerList> {
+  isOpen: boolean;
+  title: string;
+  onClose(): void;
+}
+
+/** Calls `onClose` after a choice as well as on dismissal. */
+export function TypePicker({ isOpen, title, onSelect, onClose, ...listProps }: TypePickerProps) {
+  function selectType(typeId: string): void {
+    onSelect(typeId);
+    onClose();
+  }
+
+  return (
+    <FullScreenModal isOpen={isOpen} title={title} onClose={onClose}>
+      <TypePickerList {...listProps} onSelect={selectType} />
+    </FullScreenModal>
+  );
+}

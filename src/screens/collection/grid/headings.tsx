@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import { useIsOnline } from '@/hooks/useRuntime';
+import { useQueueState } from '@/hooks/useUploadQueue';
+import { hasExhaustedAttempts, isPending, isRetryable } from '@/services/uploads/queueItem';
+import { spacing } from '@/theme';
+import { formatMonth } from '@/utils/takenAt';
+import { SupportHint } from '../SupportHint';
+import { CELL_PADDING } from './GridCell';
+
+export function MonthHeading({ monthKey }: { monthKey: string }) {
+  return (
+    <Text role="heading" variant="section" style={styles.heading}>
+      {formatMonth(monthKey)}
+    </Text>
+  );
+}
+
+export function PendingHeading() {
+  const items = useQueueState(state => state.items);
+  const progress = useQueueState(state => state.progress);
+  const isOnline = useIsOnline();
+  const exhaustedItems = items.filter(hasExhaustedAttempts);
+  const nextAction =
+    (items.some(isPending) && 'Upload pending') || (items.some(isRetryable) && 'Retry failed');
+  return (
+    <View style={styles.heading}>
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="section">
+          Pending uploads
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {progress
+            ? `Uploading ${progress.completedCount + 1} of ${progress.totalCount}`
+            : `${items.length} on this phone`}
+        </Text>
+      </View>
+      {progress && (
+        <View style={styles.progress}>
+          <ProgressBar
+            label="Upload progress"
+            progress={(progress.completedCount + progress.activeFraction) / progress.totalCount}
+          />
+        </View>
+      )}
+      {!progress && nextAction && (
+        <Text variant="caption" color="textSecondary">
+          {isOnline ? 'To send, ' : "When you're back online, "}
+          choose “{nextAction}” in the … menu.
+        </Text>
+      )}
+      {exhaustedItems.length > 0 && <SupportHint items={exhaustedItems} style={styles.hint} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: CELL_PADDING, paddingTop: spacing.lg, paddingBottom: 6 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  // As tall as the caption that it replaces.
+  progress: { paddingVertical: 6 },
+  hint: { marginTop: spacing.sm },
+});
