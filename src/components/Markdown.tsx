@@ -34,6 +34,7 @@ const useStyles = createStylesHook(colors => {
   return StyleSheet.create({
     body: { ...typography.body, color: colors.textSecondary, gap: spacing.sm },
     paragraph: { marginTop: 0, marginBottom: 0 },
+    textgroup: { flexShrink: 1 },
     heading1: heading,
     heading2: heading,
     heading3: heading,

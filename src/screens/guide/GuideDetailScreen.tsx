@@ -68,7 +68,6 @@ export function GuideDetailScreen({ navigation, route }: RootScreenProps<'GuideD
         </View>
       )}
       <ScrollView
-        tabIndex={0}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent: { contentOffset } }) =>
           setIsGalleryVisible(contentOffset.y < galleryHeight - top - MIN_TARGET_SIZE)

@@ -22,10 +22,11 @@ export function TypeGallery({ type, height }: TypeGalleryProps) {
 
   function renderPhoto({ item, index }: { item: GalleryPhoto; index: number }) {
     const { credit, source, fullSource, previewUrl } = item;
+    const position = photos.length > 1 ? `${index + 1} / ${photos.length}` : '';
     const caption = `${type.name} · ${credit}`;
     return (
       <Touchable
-        aria-label={`Enlarge picture ${index + 1} of ${photos.length}: ${credit}`}
+        aria-label={`Enlarge picture: ${credit} ${position}`.trim()}
         onPress={() => setViewerPhoto({ source: fullSource, previewUrl, caption })}>
         <Photo source={source} previewUrl={previewUrl} style={{ width, height }}>
           <View style={styles.labels}>
@@ -35,9 +36,7 @@ export function TypeGallery({ type, height }: TypeGalleryProps) {
               label={credit}
               style={styles.credit}
             />
-            {photos.length > 1 && (
-              <Badge tone="overlay" label={`${index + 1} / ${photos.length}`} />
-            )}
+            {position !== '' && <Badge tone="overlay" label={position} />}
           </View>
         </Photo>
       </Touchable>

@@ -25,7 +25,7 @@ export function TypeHeading({ type }: { type: FormationType }) {
           {type.name}
         </Text>
         <Text variant="quotation" color="textSecondary" style={styles.everydayNames}>
-          {type.everydayNames.join(', ')}
+          {type.everydayNames.join(' · ')}
         </Text>
       </View>
       <View style={styles.badges}>

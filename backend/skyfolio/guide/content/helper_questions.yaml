@@ -96,7 +96,7 @@
           [cirrus, cirrostratus, cirrocumulus, contrail, uncinus, fibratus, altocumulus,
            altostratus, undulatus, radiatus, virga, incus, cumulonimbus, congestus, lenticularis,
            castellanus, floccus, duplicatus, mamma, pileus, velum, distrail, cap-cloud,
-           banner-cloud, cavum, lacunosus, fluctus, horseshoe-vortex, noctilucent, nacreous,
+           banner-cloud, cavum, lacunosus, fluctus, asperitas, horseshoe-vortex, noctilucent, nacreous,
            22-degree-halo, sundog, iridescence, corona, circumzenithal-arc, upper-tangent-arc,
            sun-pillar, circumhorizon-arc, parhelic-circle, subsun]
 

@@ -66,7 +66,7 @@ describe('a cloud', () => {
   const clouds = guide.types.filter(type => type.kind === 'cloud');
 
   it.each(clouds)('$id matches the answers for its own level and shape', type => {
-    const levels = type.level === 'any' ? ['middle', 'high'] : [type.level];
+    const levels = type.level === 'any' ? ['low', 'middle', 'high'] : [type.level];
     const toLabel = (value: string) => value[0]!.toUpperCase() + value.slice(1);
 
     for (const level of levels) {
