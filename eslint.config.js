@@ -40,6 +40,11 @@ module.exports = [
     },
   },
   {
+    // The preview also renders DOM elements, to which StyleSheet does not apply.
+    files: ['dev/preview/**'],
+    rules: { 'react-native/no-inline-styles': 'off' },
+  },
+  {
     // Playwright requires a fixture's first parameter to be a destructuring pattern.
     files: ['tests/**'],
     rules: { 'no-empty-pattern': 'off' },
