@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren } from 'react';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { Image, ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { getIllustration } from '@/assets/illustrations';
 import { createStylesHook, radius, spacing } from '@/theme';
 import { Button, type ButtonProps } from './Button';
@@ -15,6 +15,7 @@ interface EmptyStateProps extends PropsWithChildren {
   icon?: LucideIcon;
   action?: ButtonProps;
   isAlert?: boolean;
+  refreshControl?: ScrollViewProps['refreshControl'];
 }
 
 /** Fills the remaining space, and scrolls when large text does not fit. */
@@ -25,12 +26,14 @@ export function EmptyState({
   icon,
   action,
   isAlert = false,
+  refreshControl,
   children,
 }: EmptyStateProps) {
   const styles = useStyles();
   return (
     <ScrollView
-      tabIndex={0}
+      refreshControl={refreshControl}
+
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.body}>
       {illustrationId && (

@@ -47,7 +47,6 @@ export function HeroScreen({ title, renderHero, action, footer, children }: Hero
         </View>
       )}
       <ScrollView
-        tabIndex={0}
         contentContainerStyle={!footer && { paddingBottom: bottom }}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent: { contentOffset } }) =>

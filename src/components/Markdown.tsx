@@ -1,10 +1,19 @@
-import { StyleSheet } from 'react-native';
-import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
+import { StyleSheet, View } from 'react-native';
+import MarkdownDisplay, { MarkdownIt, type RenderFunction } from 'react-native-markdown-display';
 import { useServices } from '@/hooks/useRuntime';
 import { createStylesHook, fonts, spacing, typography } from '@/theme';
 
 // Raw HTML is off by default. Images would load from hosts outside the backend.
 const parser = MarkdownIt({ typographer: true }).disable(['image']);
+
+// The library's own headings have no role, so a screen reader could not jump between them.
+const renderHeading: RenderFunction = (node, children) => (
+  <View key={node.key} accessible role="heading" style={headingStyle}>
+    {children}
+  </View>
+);
+const headingStyle = { marginTop: spacing.md };
+const rules = { heading1: renderHeading, heading2: renderHeading, heading3: renderHeading };
 
 interface MarkdownProps {
   children: string;
@@ -22,14 +31,14 @@ export function Markdown({ children }: MarkdownProps) {
   }
 
   return (
-    <MarkdownDisplay markdownit={parser} style={useStyles()} onLinkPress={openLink}>
+    <MarkdownDisplay markdownit={parser} rules={rules} style={useStyles()} onLinkPress={openLink}>
       {children}
     </MarkdownDisplay>
   );
 }
 
 const useStyles = createStylesHook(colors => {
-  const heading = { ...typography.section, color: colors.text, marginTop: spacing.sm };
+  const heading = { ...typography.section, color: colors.text };
   const block = { backgroundColor: colors.surfaceMuted, borderColor: colors.border };
   return StyleSheet.create({
     body: { ...typography.body, color: colors.textSecondary, gap: spacing.sm },

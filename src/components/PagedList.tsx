@@ -35,7 +35,7 @@ export function PagedList<Item>({ query, empty, header, ...listProps }: PagedLis
   return (
     <FlashList
       {...listProps}
-      tabIndex={0}
+
       data={query.data}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ padding: spacing.lg, paddingBottom: bottom + spacing.lg }}

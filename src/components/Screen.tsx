@@ -38,7 +38,6 @@ export function ScreenScrollView({
   const { bottom } = useSafeAreaInsets();
   return (
     <ScrollView
-      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
         styles.content,

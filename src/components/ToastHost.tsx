@@ -14,7 +14,7 @@ import { Text } from './Text';
 
 const TOAST_DURATION_MS = 4000;
 /** Clears the tab bar and a screen's bottom bar. */
-const BOTTOM_OFFSET = 80;
+export const FLOATING_CARD_OFFSET = 80;
 const ICONS = { success: CircleCheck, info: Info, error: TriangleAlert };
 
 export function ToastHost() {
@@ -36,7 +36,7 @@ export function ToastHost() {
     <Animated.View
       entering={FadeInDown}
       exiting={FadeOut}
-      style={[styles.toast, { bottom: bottom + BOTTOM_OFFSET }]}>
+      style={[styles.toast, { bottom: bottom + FLOATING_CARD_OFFSET }]}>
       <Icon icon={ICONS[toast.kind]} color="background" />
       <Text role="alert" aria-live="polite" color="background" style={styles.message}>
         {toast.message}

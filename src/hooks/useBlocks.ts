@@ -1,6 +1,7 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
-import { fetchBlocks, unblockProfile } from '@/services/api/blocks';
+import { blockProfile, fetchBlocks, unblockProfile } from '@/services/api/blocks';
 import { cursorPagination, flattenPages } from '@/services/api/pagination';
+import { invalidateFeed } from './useFeed';
 import { useProfileId } from './useProfile';
 import { useApiClient } from './useRuntime';
 
@@ -15,11 +16,19 @@ export function useBlocksQuery() {
   });
 }
 
+export function useBlockMutation() {
+  const client = useApiClient();
+  return useMutation({ mutationFn: (profileId: string) => blockProfile(client, profileId) });
+}
+
 export function useUnblockMutation() {
   const client = useApiClient();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (profileId: string) => unblockProfile(client, profileId),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['blocks'] }),
+    async onSuccess() {
+      invalidateFeed(queryClient);
+      await queryClient.invalidateQueries({ queryKey: ['blocks'] });
+    },
   });
 }

@@ -5,6 +5,9 @@ import { useProfileId, useProfileSync } from '@/hooks/useProfile';
 import { useSession } from '@/hooks/useRuntime';
 import { AlbumScreen } from '@/screens/collection/AlbumScreen';
 import { SpottingDetailScreen } from '@/screens/collection/SpottingDetailScreen';
+import { JudgeScreen } from '@/screens/community/judge/JudgeScreen';
+import { OutcomeAnnouncer } from '@/screens/community/outcomes/OutcomeAnnouncer';
+import { RecentResultsScreen } from '@/screens/community/RecentResultsScreen';
 import { DailyFeatureScreen } from '@/screens/daily/DailyFeatureScreen';
 import { PastFeatureScreen } from '@/screens/daily/PastFeatureScreen';
 import { BlockedSpottersScreen } from '@/screens/profile/BlockedSpottersScreen';
@@ -31,37 +34,42 @@ export function RootNavigator() {
   useDailyReminder();
   useGuideSync();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {(isSignedIn || isGuest) && (
-        <Stack.Group>
-          <Stack.Screen name="Main" component={MainNavigator} />
-          <Stack.Screen name="GuideDetail" component={GuideDetailScreen} />
-          <Stack.Screen name="TypeComparison" component={TypeComparisonScreen} />
-          <Stack.Screen name="Identify" component={IdentifyScreen} />
-        </Stack.Group>
-      )}
-      {isSignedIn && (
-        <Stack.Group>
-          <Stack.Screen name="Spot" component={SpotScreen} options={SLIDE_UP_OPTIONS} />
-          <Stack.Screen name="Album" component={AlbumScreen} />
-          <Stack.Screen name="SpottingDetail" component={SpottingDetailScreen} />
-          <Stack.Screen name="Profile" component={ProfileScreen} />
-          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-          <Stack.Screen name="StarHistory" component={StarHistoryScreen} />
-          <Stack.Screen name="BlockedSpotters" component={BlockedSpottersScreen} />
-          <Stack.Screen name="DailyFeature" component={DailyFeatureScreen} />
-          <Stack.Screen name="PastFeature" component={PastFeatureScreen} />
-        </Stack.Group>
-      )}
-      {!isSignedIn && (
-        // A new key closes the screen when the user chooses to browse as a guest.
-        <Stack.Screen
-          name="Auth"
-          navigationKey={isGuest ? 'prompt' : 'launch'}
-          component={AuthNavigator}
-          options={SLIDE_UP_OPTIONS}
-        />
-      )}
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {(isSignedIn || isGuest) && (
+          <Stack.Group>
+            <Stack.Screen name="Main" component={MainNavigator} />
+            <Stack.Screen name="GuideDetail" component={GuideDetailScreen} />
+            <Stack.Screen name="TypeComparison" component={TypeComparisonScreen} />
+            <Stack.Screen name="Identify" component={IdentifyScreen} />
+          </Stack.Group>
+        )}
+        {isSignedIn && (
+          <Stack.Group>
+            <Stack.Screen name="Spot" component={SpotScreen} options={SLIDE_UP_OPTIONS} />
+            <Stack.Screen name="Album" component={AlbumScreen} />
+            <Stack.Screen name="SpottingDetail" component={SpottingDetailScreen} />
+            <Stack.Screen name="Judge" component={JudgeScreen} options={SLIDE_UP_OPTIONS} />
+            <Stack.Screen name="RecentResults" component={RecentResultsScreen} />
+            <Stack.Screen name="Profile" component={ProfileScreen} />
+            <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+            <Stack.Screen name="StarHistory" component={StarHistoryScreen} />
+            <Stack.Screen name="BlockedSpotters" component={BlockedSpottersScreen} />
+            <Stack.Screen name="DailyFeature" component={DailyFeatureScreen} />
+            <Stack.Screen name="PastFeature" component={PastFeatureScreen} />
+          </Stack.Group>
+        )}
+        {!isSignedIn && (
+          // A new key closes the screen when the user chooses to browse as a guest.
+          <Stack.Screen
+            name="Auth"
+            navigationKey={isGuest ? 'prompt' : 'launch'}
+            component={AuthNavigator}
+            options={SLIDE_UP_OPTIONS}
+          />
+        )}
+      </Stack.Navigator>
+      {isSignedIn && <OutcomeAnnouncer />}
+    </>
   );
 }

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { FeedOrder } from '@/services/api/feed';
 
 export type AuthStackParamList = {
   SignIn: undefined;
@@ -24,6 +25,8 @@ export type RootStackParamList = {
   Spot: { typeId?: string } | undefined;
   Album: undefined;
   SpottingDetail: { spottingId: string };
+  Judge: { spottingId: string; order: FeedOrder };
+  RecentResults: undefined;
   Profile: undefined;
   EditProfile: undefined;
   StarHistory: undefined;

@@ -1,5 +1,6 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { createFeedStore, type FeedStore } from '@/store/feedStore';
 import { loadGuideStore, type GuideStore } from '@/store/guideStore';
 import { loadSessionStore, type SessionStore } from '@/store/sessionStore';
 import { loadSettingsStore, type SettingsStore } from '@/store/settingsStore';
@@ -16,6 +17,7 @@ export interface AppRuntime {
   services: AppServices;
   apiClient: ApiClient;
   queryClient: QueryClient;
+  feedStore: FeedStore;
   guideStore: GuideStore;
   sessionStore: SessionStore;
   settingsStore: SettingsStore;
@@ -66,11 +68,13 @@ export async function loadAppRuntime(services: AppServices): Promise<AppRuntime>
   });
 
   const queryClient = createQueryClient();
+  const feedStore = createFeedStore();
   sessionStore.subscribe(({ profile }, { profile: previousProfile }) => {
     if (previousProfile && !profile) {
       queryClient.removeQueries({
         predicate: query => query.queryKey.includes(previousProfile.id),
       });
+      feedStore.getState().clearHiddenItems();
       services.notifications.cancelAllNotifications();
     }
   });
@@ -80,6 +84,7 @@ export async function loadAppRuntime(services: AppServices): Promise<AppRuntime>
     services,
     apiClient,
     queryClient,
+    feedStore,
     guideStore,
     sessionStore,
     settingsStore,

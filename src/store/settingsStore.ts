@@ -11,6 +11,8 @@ export interface Settings {
   isOutcomeNotificationEnabled: boolean;
 }
 
+export type NotificationSetting = 'isDailyReminderEnabled' | 'isOutcomeNotificationEnabled';
+
 const DEFAULT_SETTINGS: Settings = {
   appearance: 'system',
   isDailyReminderEnabled: true,

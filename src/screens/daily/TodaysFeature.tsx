@@ -1,16 +1,13 @@
-import Bell from 'lucide-react-native/icons/bell';
 import { StyleSheet, View } from 'react-native';
 import { getIllustration } from '@/assets/illustrations';
-import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { ErrorState } from '@/components/ErrorState';
+import { NotificationOffer } from '@/components/NotificationOffer';
 import { Photo } from '@/components/Photo';
 import { PullToRefresh } from '@/components/PullToRefresh';
 import { ScreenScrollView } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useDailyQuery } from '@/hooks/useDaily';
-import { useNotificationPermission } from '@/hooks/useNotificationPermission';
-import { useSettings } from '@/hooks/useRuntime';
 import { spacing } from '@/theme';
 import { DailyArchive } from './DailyArchive';
 import { FeatureArticle } from './FeatureArticle';
@@ -25,7 +22,7 @@ export function TodaysFeature() {
   return (
     <ScreenScrollView refreshControl={<PullToRefresh onRefresh={refetch} />}>
       {data.feature ? <FeatureArticle feature={data.feature} /> : <MissingFeatureCard />}
-      <ReminderOffer />
+      <NotificationOffer setting="isDailyReminderEnabled" message="Get a reminder each morning." />
       <DailyArchive features={data.archive} />
     </ScreenScrollView>
   );
@@ -42,22 +39,6 @@ function MissingFeatureCard() {
         <Text color="textSecondary">The sky outside is still open, and so is the archive.</Text>
       </View>
     </Card>
-  );
-}
-
-function ReminderOffer() {
-  const { permission, requestPermission } = useNotificationPermission();
-  const { isDailyReminderEnabled } = useSettings().settings;
-  if (permission !== 'requestable' || !isDailyReminderEnabled) {
-    return null;
-  }
-  return (
-    <Banner
-      tone="accent"
-      icon={Bell}
-      message="Get a reminder each morning."
-      action={{ label: 'Remind me', onPress: requestPermission }}
-    />
   );
 }
 

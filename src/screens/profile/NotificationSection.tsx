@@ -13,9 +13,8 @@ import { Text } from '@/components/Text';
 import { useNotificationPermission } from '@/hooks/useNotificationPermission';
 import { useServices, useSettings } from '@/hooks/useRuntime';
 import type { Profile } from '@/services/api/types';
+import type { NotificationSetting } from '@/store/settingsStore';
 import { getTimeOnDay } from '@/utils/reminderTime';
-
-type NotificationSetting = 'isDailyReminderEnabled' | 'isOutcomeNotificationEnabled';
 
 export function NotificationSection({ profile }: { profile: Profile }) {
   const { links, DateTimePicker } = useServices();

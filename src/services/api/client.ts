@@ -40,7 +40,10 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
   client.interceptors.response.use(
     response => {
-      assertSameSession(response.config);
+      // An empty response reveals nothing, and account deletion ends the session that asked for it.
+      if (response.data) {
+        assertSameSession(response.config);
+      }
       return response;
     },
     (error: Error & { config?: InternalAxiosRequestConfig }) => {

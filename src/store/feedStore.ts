@@ -1,0 +1,18 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+export interface FeedState {
+  /** Items that were judged, skipped or reported since the last pull to refresh. */
+  hiddenIds: ReadonlySet<string>;
+  hideItems(spottingIds: string[]): void;
+  clearHiddenItems(): void;
+}
+
+export type FeedStore = StoreApi<FeedState>;
+
+export function createFeedStore(): FeedStore {
+  return createStore<FeedState>(set => ({
+    hiddenIds: new Set(),
+    hideItems: ids => set(({ hiddenIds }) => ({ hiddenIds: new Set([...hiddenIds, ...ids]) })),
+    clearHiddenItems: () => set({ hiddenIds: new Set() }),
+  }));
+}
