@@ -17,14 +17,20 @@ from skyfolio.core.redis import init_redis
 from skyfolio.core.request_logging import init_request_logging
 from skyfolio.core.schemas import StrictJSONProvider
 from skyfolio.core.security import init_security
+from skyfolio.daily import routes as daily_routes
+from skyfolio.deletion import routes as deletion_routes
+from skyfolio.exports import routes as export_routes
 from skyfolio.guide import routes as guide_routes
 from skyfolio.guide.commands import guide_commands
 from skyfolio.media import routes as media_routes
 from skyfolio.media.storage import init_media_storage
+from skyfolio.membership import routes as membership_routes
 from skyfolio.moderation import routes as moderation_routes
 from skyfolio.outcomes import routes as outcome_routes
 from skyfolio.profiles import routes as profile_routes
 from skyfolio.settings import Settings
+from skyfolio.social import routes as social_routes
+from skyfolio.social.providers import init_providers
 from skyfolio.spottings import routes as spotting_routes
 from skyfolio.votes import routes as vote_routes
 
@@ -38,6 +44,11 @@ BLUEPRINTS = [
     outcome_routes.blueprint,
     moderation_routes.blueprint,
     guide_routes.blueprint,
+    social_routes.blueprint,
+    membership_routes.blueprint,
+    daily_routes.blueprint,
+    export_routes.blueprint,
+    deletion_routes.blueprint,
 ]
 
 
@@ -60,6 +71,7 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     init_media_storage(app, settings)
     init_sessions(app, settings)
     init_sockets(app, settings)
+    init_providers(app, settings)
 
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)

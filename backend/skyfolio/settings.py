@@ -7,6 +7,8 @@ from flask import current_app
 from pydantic import AfterValidator, Field, field_validator, model_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from skyfolio.social.settings import AppleSettings, GoogleSettings, OidcSettings
+
 MIN_SECRET_LENGTH = 32
 
 DEVELOPMENT_DEFAULTS = {
@@ -51,8 +53,11 @@ class Settings(BaseSettings):
     redis_url: str = Field(pattern=r"^rediss?://", repr=False)
     redis_key_prefix: str = "skyfolio"
 
-    media_url: str
-    media_storage_options: dict[str, Any] = Field(default={}, repr=False)
+    media_url: str = Field(pattern=r"^(s3://.+|[^:]+)$")
+    s3_endpoint_url: str | None = None
+    s3_region: str = "us-east-1"
+    s3_access_key_id: str | None = None
+    s3_secret_access_key: str | None = Field(default=None, repr=False)
 
     mail_server: str
     mail_port: int = 587
@@ -61,6 +66,11 @@ class Settings(BaseSettings):
     mail_password: str | None = Field(default=None, repr=False)
     mail_sender: str
     mail_timeout_seconds: float = Field(default=10, gt=0)
+
+    apple_sign_in: AppleSettings | None = None
+    google_sign_in: GoogleSettings | None = None
+    oidc_providers: list[OidcSettings] = []
+    social_redirect_uris: list[str] = ["skyfolio://oauth/callback"]
 
     rate_limit_code_per_email: RateLimit = "5/hour"
     rate_limit_code_per_ip: RateLimit = "100/hour"
@@ -89,6 +99,14 @@ class Settings(BaseSettings):
         return values
 
     @model_validator(mode="after")
+    def require_s3_settings(self) -> Self:
+        if self.media_url.startswith("s3://"):
+            for name in ("s3_endpoint_url", "s3_access_key_id", "s3_secret_access_key"):
+                if not getattr(self, name):
+                    raise ValueError(f"{name.upper()} is required with MEDIA_URL={self.media_url}")
+        return self
+
+    @model_validator(mode="after")
     def reject_unsafe_production_values(self) -> Self:
         if self.is_development:
             return self
@@ -97,6 +115,9 @@ class Settings(BaseSettings):
                 raise ValueError(f"{name.upper()} must not be a development default")
         if not self.public_url.startswith("https://"):
             raise ValueError(f"PUBLIC_URL={self.public_url} must use https in production")
+        for provider in self.oidc_providers:
+            if not provider.issuer.startswith("https://"):
+                raise ValueError(f"issuer={provider.issuer} must use https in production")
         return self
 
 

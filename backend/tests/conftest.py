@@ -72,6 +72,9 @@ def app(migrated_app, base_settings):
     Tasks run inline, and mail is recorded instead of sent.
     """
     migrated_app.extensions["settings"] = base_settings.model_copy(deep=True)
+    # A test that created a second application has made that one's Celery instance current.
+    migrated_app.extensions["celery"].set_current()
+    migrated_app.extensions["celery"].set_default()
     delete_redis_keys(base_settings.redis_key_prefix)
     shutil.rmtree(base_settings.media_url)
     Path(base_settings.media_url).mkdir()

@@ -25,6 +25,7 @@ class ErrorCode(StrEnum):
     TYPE_LOCKED = auto()
     SPOTTING_ID_CONFLICT = auto()
     MEMBER_NUMBER_LINKED = auto()
+    EMAIL_REQUIRED = auto()
     PAYLOAD_TOO_LARGE = auto()
     UNSUPPORTED_IMAGE_FORMAT = auto()
     RATE_LIMITED = auto()
@@ -54,6 +55,7 @@ STATUS_BY_ERROR_CODE = {
     ErrorCode.TYPE_LOCKED: 409,
     ErrorCode.SPOTTING_ID_CONFLICT: 409,
     ErrorCode.MEMBER_NUMBER_LINKED: 409,
+    ErrorCode.EMAIL_REQUIRED: 409,
     ErrorCode.PAYLOAD_TOO_LARGE: 413,
     ErrorCode.UNSUPPORTED_IMAGE_FORMAT: 415,
     ErrorCode.RATE_LIMITED: 429,

@@ -16,14 +16,22 @@ logger = logging.getLogger(__name__)
 
 TASK_MODULES = [
     "skyfolio.auth.tasks",
+    "skyfolio.daily.tasks",
+    "skyfolio.deletion.tasks",
+    "skyfolio.exports.tasks",
     "skyfolio.media.tasks",
+    "skyfolio.social.tasks",
     "skyfolio.spottings.tasks",
     "skyfolio.votes.tasks",
 ]
 
 SCHEDULE_BY_TASK_NAME: dict[str, timedelta | crontab] = {
     "skyfolio.auth.tasks.delete_expired_credentials": crontab(minute=10),
+    "skyfolio.daily.tasks.select_daily_features": crontab(minute=30),
+    "skyfolio.deletion.tasks.purge_deleted_profiles": crontab(hour=3, minute=40),
+    "skyfolio.exports.tasks.sweep_exports": timedelta(minutes=5),
     "skyfolio.media.tasks.delete_unreferenced_media": timedelta(minutes=5),
+    "skyfolio.social.tasks.revoke_provider_tokens": crontab(minute=50),
     "skyfolio.spottings.tasks.create_missed_renditions": timedelta(minutes=5),
     "skyfolio.spottings.tasks.expire_uploads": crontab(minute=20),
     "skyfolio.votes.tasks.decide_missed_spottings": timedelta(seconds=30),

@@ -7,13 +7,13 @@ from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from typing import IO, Literal, cast
 
-import fsspec
 from botocore.exceptions import BotoCoreError
 from flask import Flask, current_app
 from fsspec.implementations.dirfs import DirFileSystem
 from fsspec.implementations.local import LocalFileSystem
 
 from skyfolio.core.errors import ApiError, ErrorCode
+from skyfolio.media.s3 import S3FileSystem
 from skyfolio.settings import Settings
 
 logger = logging.getLogger(__name__)
@@ -22,10 +22,9 @@ MediaCategory = Literal["spottings", "daily", "exports"]
 
 
 def init_media_storage(app: Flask, settings: Settings) -> None:
-    file_system, root = fsspec.url_to_fs(settings.media_url, **settings.media_storage_options)
-    if isinstance(file_system, LocalFileSystem):
-        file_system = LocalFileSystem(auto_mkdir=True)
-    app.extensions["media_storage"] = DirFileSystem(root, file_system)
+    is_s3 = settings.media_url.startswith("s3://")
+    file_system = S3FileSystem(settings) if is_s3 else LocalFileSystem(auto_mkdir=True)
+    app.extensions["media_storage"] = DirFileSystem(settings.media_url, file_system)
 
 
 def get_file_system() -> DirFileSystem:
