@@ -1,23 +1,30 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useServices } from '@/hooks/useRuntime';
 import type { PermissionStatus } from '@/services/types';
 
 export interface CameraPermission {
-  /** Null until it has been read. */
+  /** Null until the first request has been answered. */
   status: PermissionStatus | null;
-  requestPermission(): Promise<void>;
+  requestPermission(): void;
 }
 
-/** Reads the status again on each return to the app, which may follow a visit to Settings. */
+/** Asks when Spot opens, and reads the status again on return from the system's Settings. */
 export function useCameraPermission(): CameraPermission {
   const { camera } = useServices();
   const isAppActive = useIsAppActive();
   const [status, setStatus] = useState<PermissionStatus | null>(null);
+  const hasAsked = status !== null;
+
+  const requestPermission = useCallback(() => {
+    camera.requestPermission().then(setStatus);
+  }, [camera]);
+  useEffect(requestPermission, [requestPermission]);
   useEffect(() => {
-    if (isAppActive) {
+    if (hasAsked && isAppActive) {
       camera.getPermission().then(setStatus);
     }
-  }, [camera, isAppActive]);
-  return { status, requestPermission: () => camera.requestPermission().then(setStatus) };
+  }, [camera, hasAsked, isAppActive]);
+
+  return { status, requestPermission };
 }
