@@ -20,8 +20,6 @@ export function runPython(stack: Stack, pythonArguments: string[]): Promise<stri
 /** Creates the database if it is missing, and brings its schema, guide and samples up to date. */
 export async function prepareDatabase(stack: Stack): Promise<void> {
   await runPython(stack, ['-m', 'dev.stack.database', 'create']);
-  await runPython(stack, ['-m', 'flask', 'db', 'upgrade']);
-  await runPython(stack, ['-m', 'flask', 'guide', 'load']);
   await runPython(stack, ['-m', 'dev.seed']);
 }
 
