@@ -10,5 +10,6 @@ import skyfolio.membership.models
 import skyfolio.moderation.models
 import skyfolio.outcomes.models
 import skyfolio.profiles.models
+import skyfolio.social.models
 import skyfolio.spottings.models
 import skyfolio.votes.models  # noqa: F401

@@ -26,6 +26,7 @@ const STATUS_BY_CODE = {
   type_locked: 409,
   spotting_id_conflict: 409,
   member_number_linked: 409,
+  email_required: 409,
   payload_too_large: 413,
   unsupported_image_format: 415,
   rate_limited: 429,

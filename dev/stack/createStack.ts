@@ -51,6 +51,13 @@ export async function createStack(options: StackOptions): Promise<Stack> {
       MEDIA_URL: path.join(dataDirectory, 'media'),
       MAIL_SERVER: HOST,
       MAIL_PORT: String(ports.smtp),
+      OIDC_PROVIDERS: JSON.stringify([
+        { id: 'local', name: 'Local OIDC', issuer: getLocalUrl(ports.oidc), client_id: 'skyfolio' },
+      ]),
+      SOCIAL_REDIRECT_URIS: JSON.stringify([
+        'skyfolio://oauth/callback',
+        `${previewUrl}/preview/oauth-callback.html`,
+      ]),
       ...Object.fromEntries(RAISED_RATE_LIMITS.map(name => [name, '100000/hour'])),
     },
   };

@@ -153,6 +153,14 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("number", name=op.f("pk_society_members")),
     )
     op.create_table(
+        "token_revocations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("issuer", sa.Text(), nullable=False),
+        sa.Column("refresh_token", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_token_revocations")),
+    )
+    op.create_table(
         "profiles",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_subject", sa.Text(), nullable=False),
@@ -257,8 +265,9 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("profile_id", sa.Uuid(), nullable=False),
         sa.Column("archive_key", sa.Text(), nullable=True),
+        sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.ForeignKeyConstraint(
             ["profile_id"],
@@ -854,6 +863,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("banned_at NOTNULL"),
     )
     op.drop_table("profiles")
+    op.drop_table("token_revocations")
     op.drop_table("society_members")
     op.drop_table("sign_in_codes")
     op.drop_index(op.f("ix_media_deletions_due_at"), table_name="media_deletions")

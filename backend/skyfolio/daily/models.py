@@ -34,3 +34,9 @@ class DailyFeature(Base):
     art_title: Mapped[str | None]
     art_artist: Mapped[str | None]
     created_at: Mapped[CreationTime]
+
+    @property
+    def own_media_keys(self) -> set[str]:
+        """The keys of the files that are deleted with this feature."""
+        photo_keys = [] if self.spotting_id else [self.image_key, self.thumb_key]
+        return {key for key in (*photo_keys, self.art_image_key) if key}

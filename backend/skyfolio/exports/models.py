@@ -17,6 +17,9 @@ class DataExport(Base):
         ForeignKey("profiles.id", ondelete="CASCADE"), index=True
     )
     archive_key: Mapped[str | None]
+    # When a worker last claimed the request. Another may claim it once that attempt has timed out.
+    attempted_at: Mapped[datetime | None]
     sent_at: Mapped[datetime | None]
-    expires_at: Mapped[datetime | None]
+    # Ends the retries of an unsent request, or the download link of a sent one.
+    expires_at: Mapped[datetime]
     created_at: Mapped[CreationTime]
