@@ -1,9 +1,12 @@
 import type { Page } from '@playwright/test';
 import guide from '../../src/assets/guide.gen.json' with { type: 'json' };
 import { expect, test } from '../fixtures';
+import { captureAndCrop } from '../fixtures/spotActions';
 
 /** Tall enough for the virtualized list to mount every rare entry at once. */
 const TALL_VIEWPORT = { width: 390, height: 2600 };
+/** The sun never reaches 58° here, whenever the test runs. */
+const SVALBARD_COORDINATES = { lat: 78.22, lon: 15.63 };
 
 async function pressButtons(page: Page, labels: string[]): Promise<void> {
   for (const label of labels) {
@@ -41,6 +44,24 @@ test('a later launch revalidates the stored guide by ETag', async ({ app, page }
     expect(response.request().headers()['if-none-match']).toBe(etag);
     expect(response.status()).toBe(304);
   }).toPass();
+});
+
+test('the helper ranks an arc that the sun rules out last, with the reason', async ({
+  app,
+  backend,
+  page,
+}) => {
+  const account = await backend.createAccount();
+  await app.launch({ account, device: { coordinates: SVALBARD_COORDINATES } });
+  await app.openTab('Spot');
+  await captureAndCrop(page);
+
+  await pressButtons(page, ['An optical effect', 'Well away from it', 'A level band']);
+
+  await expect(page.getByRole('radio')).toHaveText([
+    /^Parhelic circle/,
+    /^Circumhorizon arc.*The sun was too low for this: it needs 58°/,
+  ]);
 });
 
 test.describe('with the network off from the first launch', () => {

@@ -1,8 +1,9 @@
 from collections import defaultdict
 from typing import Any
 
-from sqlalchemy import FromClause, ScalarSelect, Text, cast, func, select
+from sqlalchemy import ScalarSelect, Text, cast, func, literal, select
 from sqlalchemy.dialects.postgresql import aggregate_order_by
+from sqlalchemy.sql.selectable import NamedFromClause
 
 from skyfolio.core.database import db
 from skyfolio.guide import schemas
@@ -20,15 +21,15 @@ VISIBLE_PHOTOS = (
 )
 
 
-def select_checksum(rows: FromClause) -> ScalarSelect[Any]:
+def select_checksum(rows: NamedFromClause) -> ScalarSelect[Any]:
     row_text = cast(rows.table_valued(), Text)
-    rows_text = func.string_agg(row_text, aggregate_order_by("", rows.c.id))
+    rows_text = func.string_agg(row_text, aggregate_order_by(literal(""), rows.c.id))
     return select(func.md5(rows_text)).scalar_subquery()
 
 
 CHECKSUM_STATEMENT = select(
-    select_checksum(FormationType.__table__),
-    select_checksum(HelperQuestion.__table__),
+    select_checksum(FormationType.__table__.alias()),
+    select_checksum(HelperQuestion.__table__.alias()),
     select_checksum(VISIBLE_PHOTOS),
 )
 

@@ -71,14 +71,15 @@ const useStyles = createStylesHook(colors =>
     cell: { flexGrow: 1, padding: GUIDE_CARD_MARGIN },
     tile: { flexGrow: 1 },
     image: { aspectRatio: 10 / 7 },
-    texts: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xs, padding: 10 },
+    texts: { gap: spacing.xs, padding: 10 },
     classification: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
       justifyContent: 'space-between',
-      gap: spacing.xs,
+      rowGap: spacing.xs,
     },
-    kind: { flexShrink: 1 },
+    kind: { fontSize: 12 },
     statusMark: {
       position: 'absolute',
       top: 6,

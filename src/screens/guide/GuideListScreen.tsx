@@ -18,7 +18,7 @@ import { useGuideSearch } from './useGuideSearch';
 export function GuideListScreen() {
   const { results, totalCount, query, setQuery, filters, setFilters, clearSearch } =
     useGuideSearch();
-  const isSingleColumn = useIsSingleColumn();
+  const layout = useIsSingleColumn() ? 'row' : 'tile';
   const listRef = useRef<FlashListRef<FormationType>>(null);
   useScrollToTop(listRef);
   useEffect(() => {
@@ -42,13 +42,13 @@ export function GuideListScreen() {
         />
       ) : (
         <FlashList
+          // The key discards the row heights measured for the other layout.
+          key={layout}
           ref={listRef}
           data={results}
-          numColumns={isSingleColumn ? 1 : 2}
+          numColumns={layout === 'row' ? 1 : 2}
           keyExtractor={type => type.id}
-          renderItem={({ item }) => (
-            <GuideCard type={item} layout={isSingleColumn ? 'row' : 'tile'} />
-          )}
+          renderItem={({ item }) => <GuideCard type={item} layout={layout} />}
           ListHeaderComponent={isNarrowed ? null : IdentifyPrompt}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}

@@ -17,7 +17,7 @@ export function IdentifyPrompt() {
       <View style={styles.texts}>
         <Text variant="bodyStrong">What am I looking at?</Text>
         <Text variant="caption" color="textSecondary">
-          Find out in a few quick questions
+          Answer a few questions
         </Text>
       </View>
       <Icon icon={ChevronRight} size={18} color="accent" />

@@ -29,7 +29,7 @@ export function OptionCards({ options, onSelect }: OptionCardsProps) {
             style={[styles.card, isRow && styles.rowCard]}>
             <TypeImage
               typeId={option.imageTypeId}
-              size="thumb"
+              size={isLargeText ? 'full' : 'thumb'}
               style={isRow ? styles.rowImage : styles.image}
             />
             <View style={[styles.texts, isRow && styles.rowTexts]}>
