@@ -18,6 +18,7 @@ from skyfolio.core.request_logging import init_request_logging
 from skyfolio.core.schemas import StrictJSONProvider
 from skyfolio.core.security import init_security
 from skyfolio.daily import routes as daily_routes
+from skyfolio.deletion import page as deletion_page
 from skyfolio.deletion import routes as deletion_routes
 from skyfolio.exports import routes as export_routes
 from skyfolio.guide import routes as guide_routes
@@ -27,6 +28,7 @@ from skyfolio.media.storage import init_media_storage
 from skyfolio.membership import routes as membership_routes
 from skyfolio.moderation import routes as moderation_routes
 from skyfolio.outcomes import routes as outcome_routes
+from skyfolio.pages import routes as page_routes
 from skyfolio.profiles import routes as profile_routes
 from skyfolio.settings import Settings
 from skyfolio.social import routes as social_routes
@@ -49,6 +51,8 @@ BLUEPRINTS = [
     daily_routes.blueprint,
     export_routes.blueprint,
     deletion_routes.blueprint,
+    deletion_page.blueprint,
+    page_routes.blueprint,
 ]
 
 

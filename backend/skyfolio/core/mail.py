@@ -12,6 +12,8 @@ from skyfolio.settings import Settings, get_settings
 
 logger = logging.getLogger(__name__)
 
+TEMPLATE_SETTINGS = {"public_url", "support_email"}
+
 mail = Mail()
 
 
@@ -41,7 +43,7 @@ def init_mail(app: Flask, settings: Settings) -> None:
 
 def send_mail(recipient: str, subject: str, template_name: str, **context: object) -> None:
     """Send `mail/<template_name>.txt` and `.html` as one message. Call it after the commit."""
-    context |= {"subject": subject, "support_email": get_settings().support_email}
+    context |= {"subject": subject, **get_settings().model_dump(include=TEMPLATE_SETTINGS)}
     message = Message(
         subject,
         recipients=[recipient],
