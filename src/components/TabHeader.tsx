@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useProfile } from '@/hooks/useProfile';
 import { spacing } from '@/theme';
+import { getInitials } from '@/utils/text';
 import { Avatar } from './Avatar';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -32,7 +33,9 @@ export function TabHeader({ title, subtitle, actions }: TabHeaderProps) {
       </View>
       {actions}
       <Touchable
-        aria-label={profile ? 'Profile' : 'Sign in to your account'}
+        aria-label={
+          profile ? `Profile, ${getInitials(profile.displayName)}` : 'Sign in to your account'
+        }
         onPress={() => navigation.navigate(profile ? 'Profile' : 'Auth')}>
         <Avatar displayName={profile?.displayName} />
       </Touchable>

@@ -10,6 +10,7 @@ const MESSAGES_BY_CODE: Partial<Record<ApiErrorCode, string>> = {
   service_unavailable: 'Skyfolio is having trouble right now. Please try again shortly.',
   rate_limited: 'Too many tries. Please wait a while.',
   account_banned: 'This account was closed for breaking the community rules.',
+  email_required: 'This account has no e-mail address. Contact support for a copy of your data.',
   not_found: "This isn't available any more.",
 };
 

@@ -23,7 +23,7 @@ export function SignInHero({ tagline }: SignInHeroProps) {
         style={styles.name}>
         Skyfolio
       </Text>
-      <Text color="onOverlay" style={styles.tagline}>
+      <Text color="onOverlay" maxFontSizeMultiplier={1.2} style={styles.tagline}>
         {tagline}
       </Text>
     </Photo>

@@ -23,7 +23,7 @@ export const FeedCard = memo(function FeedCardContent({ item, onPress }: FeedCar
   return (
     <Card
       isFlush
-      label={`${question} ${byline}. Judge`}
+      label={`${question} ${byline} · Judge`}
       onPress={() => onPress(item)}
       style={styles.card}>
       <Photo source={{ url: item.displayUrl }} previewUrl={item.thumbUrl} style={styles.photo} />

@@ -41,7 +41,7 @@ export function FeatureArticle({ feature }: FeatureArticleProps) {
       {artImageUrl && (
         <Card
           isFlush
-          label={`Clouds in art: ${artCredit}. Enlarge`}
+          label={`Clouds in art: ${artTitle}, ${artArtist}. Enlarge`}
           onPress={() => setViewerPhoto({ source: { url: artImageUrl }, caption: artCredit })}>
           <Photo source={{ url: artImageUrl }} style={styles.artImage} />
           <View style={styles.artCredit}>

@@ -7,6 +7,8 @@ import type { Cursor } from '@/services/api/pagination';
 import type { Outcome } from '@/services/api/types';
 import type { Unsubscribe } from '@/services/types';
 
+const REFUSED_RETRY_DELAY_MS = 15_000;
+
 interface OutcomeSubscription {
   apiClient: ApiClient;
   apiUrl: string;
@@ -28,6 +30,7 @@ function ignoreApiError(error: unknown): void {
 export function subscribeToOutcomes(subscription: OutcomeSubscription): Unsubscribe {
   const { apiClient, apiUrl, token, onOutcomes, onServerClose } = subscription;
   const deliveredIds = new Set<string>();
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
   const socket = io(apiUrl, {
     auth: { token },
     transports: ['websocket'],
@@ -71,11 +74,19 @@ export function subscribeToOutcomes(subscription: OutcomeSubscription): Unsubscr
   );
   socket.on('connect', () => deliverMissedOutcomes().catch(ignoreApiError));
   socket.on('disconnect', reason => reason === 'io server disconnect' && onServerClose());
+  socket.on('connect_error', () => {
+    // Socket.IO retries a transport failure, but not a connection that the backend refused.
+    if (!socket.active) {
+      clearTimeout(retryTimer);
+      retryTimer = setTimeout(updateConnection, REFUSED_RETRY_DELAY_MS);
+    }
+  });
   const unsubscribeFromNetwork = onlineManager.subscribe(updateConnection);
   const unsubscribeFromFocus = focusManager.subscribe(updateConnection);
   updateConnection();
 
   return () => {
+    clearTimeout(retryTimer);
     unsubscribeFromNetwork();
     unsubscribeFromFocus();
     socket.disconnect();
