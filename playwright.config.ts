@@ -5,6 +5,14 @@ import type { CaptureOptions } from './tests/fixtures/captureScreen';
 const chromiumPath =
   process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();
 
+// Chromium would render its address bar's popups for every test, at a second of CPU each. The
+// flag replaces Playwright's own list, so the entries from it that matter here are repeated.
+const DISABLED_FEATURES = [
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'WebUIOmniboxFullPopup', 'InitialWebUI'],
+  ...['AimEnabled', 'MediaRouter', 'NetworkTimeServiceQuerying', 'OptimizationHints'],
+  ...['DestroyProfileOnBrowserClose', 'LensOverlay', 'PaintHolding', 'PreconnectToSearch'],
+];
+
 export default defineConfig<CaptureOptions>({
   globalSetup: './tests/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
@@ -20,7 +28,10 @@ export default defineConfig<CaptureOptions>({
     // Far from UTC, so that code which confuses the two time zones fails.
     timezoneId: 'Pacific/Honolulu',
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromiumPath },
+    launchOptions: {
+      executablePath: chromiumPath,
+      args: [`--disable-features=${DISABLED_FEATURES}`],
+    },
   },
   projects: [
     { name: 'acceptance', testDir: 'tests/acceptance' },
