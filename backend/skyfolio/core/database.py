@@ -65,7 +65,8 @@ def init_database(app: Flask, settings: Settings) -> None:
         "hide_parameters": True,
         "connect_args": {
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-            "options": "-c timezone=UTC",
+            # JIT compilation takes longer than any of these statements.
+            "options": "-c timezone=UTC -c jit=off",
         },
     }
     db.init_app(app)

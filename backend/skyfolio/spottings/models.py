@@ -59,6 +59,12 @@ class Spotting(Base):
             "id",
             postgresql_where=text("state = 'confirmed'"),
         ),
+        Index(
+            "ix_spottings_confirmed_any_type",
+            "created_at",
+            "id",
+            postgresql_where=text("state = 'confirmed'"),
+        ),
         # One partial index for each periodic sweep.
         Index("ix_spottings_uploading", "created_at", postgresql_where=text("state = 'uploading'")),
         Index(

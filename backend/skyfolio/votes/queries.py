@@ -2,7 +2,16 @@
 
 import uuid
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, Uuid, and_, bindparam, exists, select
+from sqlalchemy import (
+    ColumnElement,
+    Exists,
+    SQLColumnExpression,
+    Uuid,
+    and_,
+    bindparam,
+    literal_column,
+    select,
+)
 
 from skyfolio.core.pagination import PageQuery, fetch_page
 from skyfolio.media.signing import UrlSigner
@@ -20,19 +29,27 @@ from skyfolio.votes.schemas import FeedItemPage, FeedQuery, StarAwardPage
 VIEWER_ID = bindparam("viewer_id", type_=Uuid)
 
 
+def build_lookup(*conditions: ColumnElement[bool]) -> Exists:
+    """Return an EXISTS that PostgreSQL evaluates with one index lookup for each outer row.
+
+    Without OFFSET 0 it plans a join, which can read every vote that an active user ever cast.
+    """
+    return select(1).where(*conditions).offset(literal_column("0")).exists()
+
+
 def build_visibility_condition(viewer_id: SQLColumnExpression[uuid.UUID]) -> ColumnElement[bool]:
     """Whether a user other than the owner may see a spotting. Requires a join to its owner."""
     report, block = ContentReport, ProfileBlock
     return and_(
         IS_PUBLICLY_VISIBLE,
-        ~exists().where(report.spotting_id == Spotting.id, report.reporter_id == viewer_id),
-        ~exists().where(block.blocker_id == viewer_id, block.blocked_id == Profile.id),
-        ~exists().where(block.blocker_id == Profile.id, block.blocked_id == viewer_id),
+        ~build_lookup(report.spotting_id == Spotting.id, report.reporter_id == viewer_id),
+        ~build_lookup(block.blocker_id == viewer_id, block.blocked_id == Spotting.user_id),
+        ~build_lookup(block.blocker_id == Spotting.user_id, block.blocked_id == viewer_id),
     )
 
 
 IS_VISIBLE_TO_VIEWER = build_visibility_condition(VIEWER_ID)
-HAS_VIEWER_VOTE = exists().where(Vote.spotting_id == Spotting.id, Vote.voter_id == VIEWER_ID)
+HAS_VIEWER_VOTE = build_lookup(Vote.spotting_id == Spotting.id, Vote.voter_id == VIEWER_ID)
 
 SELECT_FEED = (
     select(

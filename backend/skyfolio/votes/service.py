@@ -71,11 +71,11 @@ def withdraw_undecided_votes(voter_id: uuid.UUID) -> None:
     """
     spottings = db.session.scalars(
         select(Spotting)
-        .where(IS_AWAITING_VOTES, HAS_VIEWER_VOTE)
+        .join(Vote)
+        .where(IS_AWAITING_VOTES, Vote.voter_id == voter_id)
         .order_by(Spotting.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True),
-        {"viewer_id": voter_id},
+        .with_for_update(key_share=True, of=Spotting)
+        .execution_options(populate_existing=True)
     )
     spotting_by_id = {spotting.id: spotting for spotting in spottings}
     withdrawn_votes = db.session.execute(

@@ -49,7 +49,8 @@ def test_response_is_no_server_error_and_matches_schema(app, method, path):
             case.path_parameters[name] = known_id
         if uses_known_values:
             apply_known_values(case)
-        headers = create_auth_headers(member)
+        # The WSGI transport offers gzip, but does not decode it.
+        headers = create_auth_headers(member) | {"Accept-Encoding": "identity"}
         with app.app_context():
             response = case.call(app=app, headers=headers)
         case.validate_response(response, checks=CHECKS)
