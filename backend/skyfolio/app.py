@@ -3,6 +3,8 @@
 from apiflask import APIFlask
 
 import skyfolio.models  # noqa: F401
+from skyfolio.admin import routes as admin_routes
+from skyfolio.admin.commands import curator_commands
 from skyfolio.auth import routes as auth_routes
 from skyfolio.auth.sessions import init_sessions
 from skyfolio.auth.sockets import init_sockets
@@ -53,6 +55,7 @@ BLUEPRINTS = [
     deletion_routes.blueprint,
     deletion_page.blueprint,
     page_routes.blueprint,
+    admin_routes.blueprint,
 ]
 
 
@@ -80,4 +83,5 @@ def create_app(settings: Settings | None = None) -> APIFlask:
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
     app.cli.add_command(guide_commands)
+    app.cli.add_command(curator_commands)
     return app

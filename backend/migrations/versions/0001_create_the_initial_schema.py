@@ -161,6 +161,35 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_token_revocations")),
     )
     op.create_table(
+        "curator_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("curator_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["curator_id"],
+            ["curators.id"],
+            name=op.f("fk_curator_sessions_curator_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_curator_sessions")),
+    )
+    op.create_index(
+        op.f("ix_curator_sessions_curator_id"), "curator_sessions", ["curator_id"], unique=False
+    )
+    op.create_table(
+        "pending_member_imports",
+        sa.Column("curator_id", sa.Uuid(), nullable=False),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column("member_list", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["curator_id"],
+            ["curators.id"],
+            name=op.f("fk_pending_member_imports_curator_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("curator_id", name=op.f("pk_pending_member_imports")),
+    )
+    op.create_table(
         "profiles",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("auth_subject", sa.Text(), nullable=False),
@@ -373,6 +402,13 @@ def upgrade() -> None:
         "ix_spottings_confirmed",
         "spottings",
         ["type_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("state = 'confirmed'"),
+    )
+    op.create_index(
+        "ix_spottings_confirmed_any_type",
+        "spottings",
+        ["created_at", "id"],
         unique=False,
         postgresql_where=sa.text("state = 'confirmed'"),
     )
@@ -833,6 +869,11 @@ def downgrade() -> None:
         postgresql_where=sa.text("state = 'awaiting_votes' AND agree_count + disagree_count = 5"),
     )
     op.drop_index(
+        "ix_spottings_confirmed_any_type",
+        table_name="spottings",
+        postgresql_where=sa.text("state = 'confirmed'"),
+    )
+    op.drop_index(
         "ix_spottings_confirmed",
         table_name="spottings",
         postgresql_where=sa.text("state = 'confirmed'"),
@@ -863,6 +904,9 @@ def downgrade() -> None:
         postgresql_where=sa.text("banned_at NOTNULL"),
     )
     op.drop_table("profiles")
+    op.drop_table("pending_member_imports")
+    op.drop_index(op.f("ix_curator_sessions_curator_id"), table_name="curator_sessions")
+    op.drop_table("curator_sessions")
     op.drop_table("token_revocations")
     op.drop_table("society_members")
     op.drop_table("sign_in_codes")

@@ -1,6 +1,8 @@
+import uuid
+from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Index
+from sqlalchemy import ForeignKey, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -13,6 +15,31 @@ class Curator(Base):
     id: Mapped[UuidPrimaryKey]
     email: Mapped[str] = mapped_column(unique=True)
     created_at: Mapped[CreationTime]
+
+
+class CuratorSession(Base):
+    """Backs one console cookie. Deleting the row, or its curator, ends the session."""
+
+    __tablename__ = "curator_sessions"
+
+    id: Mapped[UuidPrimaryKey]
+    curator_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("curators.id", ondelete="CASCADE"), index=True
+    )
+    expires_at: Mapped[datetime]
+
+
+class PendingMemberImport(Base):
+    """A parsed member list that awaits confirmation. A curator has at most one."""
+
+    __tablename__ = "pending_member_imports"
+
+    curator_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("curators.id", ondelete="CASCADE"), primary_key=True
+    )
+    file_name: Mapped[str]
+    # A `MemberList`, as JSON.
+    member_list: Mapped[str]
 
 
 class AuditLogEntry(Base):
