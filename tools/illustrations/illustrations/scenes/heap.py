@@ -15,7 +15,7 @@ from illustrations.volume.heaps import build_heap, build_heap_field
 from illustrations.volume.medium import Surface
 from illustrations.volume.renderer import composite_cloud, render_cloud
 from illustrations.volume.spheres import Tower
-from illustrations.volume.telephoto import compress_sky
+from illustrations.volume.telephoto import compress_sky, raise_observer
 
 
 def render_cumulus(context: SceneContext) -> FloatArray:
@@ -27,7 +27,7 @@ def render_cumulus(context: SceneContext) -> FloatArray:
         sun_elevation_deg=40,
     )
     sky = render_sky(view)
-    far_field = build_heap_field(rng, view, y_km=(11, 45), base_km=1.15, radius_km=0.36, cloud_count=60)
+    far_field = build_heap_field(rng, view, y_km=(12, 45), base_km=1.15, radius_km=0.36, cloud_count=60)
     image = composite_cloud(sky, view, render_cloud(view, far_field), visibility_km=32)
 
     grid = create_grid(view, slope=(-0.42, 0.42), y_km=(4, 6.3), z_km=(1, 2.7), voxel_counts=(360, 180, 165))
@@ -91,7 +91,7 @@ def render_flammagenitus(context: SceneContext) -> FloatArray:
         Tower(x_km=-1.5, y_km=12.0, top_km=6.0, radius_km=0.3, lean_km=1.9, taper=3.9),
         Tower(x_km=-1.0, y_km=11.8, top_km=4.6, radius_km=0.25, lean_km=2.5, taper=3.4),
         Tower(x_km=-2.0, y_km=12.0, top_km=4.7, radius_km=0.22, lean_km=1.3, taper=3.5),
-        Tower(x_km=0.2, y_km=12.6, top_km=2.9, radius_km=0.35, lean_km=2.7, taper=2.3),
+        Tower(x_km=-0.5, y_km=12.6, top_km=2.9, radius_km=0.4, lean_km=3.0, taper=2.3),
         Tower(x_km=1.0, y_km=13.0, top_km=2.5, radius_km=0.3, lean_km=3.4, taper=2.5),
         Tower(x_km=2.5, y_km=13.0, top_km=2.3, radius_km=0.3, lean_km=3.2, taper=2.6),
     ]
@@ -109,7 +109,7 @@ def render_flammagenitus(context: SceneContext) -> FloatArray:
     albedo = blend_layer(smoke_albedo, [1.0, 1.0, 1.0], condensation)
     image = composite_cloud(render_sky(view), view, layer, visibility_km=110, albedo=albedo)
     fire = evaluate_gaussian(x_km + 1.2, 0.8) * np.exp(
-        0.6 * turbulence - np.abs(layer.height_km - 0.25) / 0.17
+        0.6 * turbulence - np.abs(layer.height_km - 0.15) / 0.17
     )
     image += (fire * layer.opacity)[..., None] * np.array([0.8, 0.15, 0.015])
-    return draw_landscape(image, view, Landscape.FOREST, rng)
+    return draw_landscape(image, view, raise_observer(Landscape.FOREST, 0.2), rng)

@@ -6,7 +6,7 @@ import numpy as np
 
 from illustrations import lighting
 from illustrations.arrays import FloatArray, blend_layer, sample_gradient, smoothstep
-from illustrations.land import Landscape, draw_landscape
+from illustrations.land import Landscape, Weather, draw_landscape
 from illustrations.noise import sample_noise
 from illustrations.sky import render_sky
 from illustrations.view import SceneContext, View, get_direction
@@ -15,6 +15,7 @@ from illustrations.volume.lenses import Plate, build_lenses
 from illustrations.volume.renderer import composite_cloud, render_cloud
 from illustrations.volume.telephoto import compress_sky
 
+CLEAR_MOUNTAIN_AIR = Weather(visibility_km=110)
 STACKED_PLATES = (
     Plate(x_km=0.7, y_km=19, z_km=4.45, radius_km=5.3, half_thickness_km=0.28, arch_km=0.15, tilt=0.03),
     Plate(x_km=-0.3, y_km=19, z_km=5.15, radius_km=6.1, half_thickness_km=0.38, arch_km=0.4, tilt=0.04),
@@ -57,7 +58,7 @@ def _draw_lenses(view: View, rng: np.random.Generator, light_elevation_deg: floa
     )
     for grid, plates in ((far_grid, DISTANT_PLATES), (near_grid, STACKED_PLATES)):
         cloud = build_lenses(rng, grid, plates, scale_km=0.35, extinction_per_km=8)
-        layer = render_cloud(view, cloud, sun_direction=get_direction(-85, light_elevation_deg))
+        layer = render_cloud(view, cloud, sun_direction=get_direction(-88, light_elevation_deg))
         image = composite_cloud(
             image, view, layer, visibility_km=160, haze=sky, groundlight=0.7 * view.lighting.skylight
         )
@@ -65,28 +66,33 @@ def _draw_lenses(view: View, rng: np.random.Generator, light_elevation_deg: floa
 
 
 def render_lenticularis(context: SceneContext) -> FloatArray:
+    sunset = replace(lighting.SUNSET, sunlight=np.array([2.1, 0.85, 0.3]))
     view = context.create_view(
-        lighting=compress_sky(lighting.MORNING if context.variant else lighting.SUNSET, 1.6),
+        lighting=compress_sky(lighting.MORNING if context.variant else sunset, 1.6),
         field_of_view_deg=41,
         sun_azimuth_deg=-50,
         sun_elevation_deg=20 if context.variant else 1.5,
     )
-    image = _draw_lenses(view, context.rng, light_elevation_deg=18 if context.variant else -7)
-    return draw_landscape(image, view, Landscape.MOUNTAINS, context.rng)
+    image = _draw_lenses(view, context.rng, light_elevation_deg=18 if context.variant else -3)
+    return draw_landscape(image, view, Landscape.MOUNTAINS, context.rng, CLEAR_MOUNTAIN_AIR)
 
 
 def render_sign_in(context: SceneContext) -> FloatArray:
     """A portrait whose lower third is dark enough for white text."""
     dusk = replace(
-        lighting.DUSK, sunlight=np.array([1.35, 0.47, 0.22]), skylight=np.array([0.075, 0.07, 0.15])
+        lighting.DUSK, sunlight=np.array([1.9, 0.7, 0.27]), skylight=np.array([0.085, 0.075, 0.16])
     )
     view = context.create_view(
-        lighting=dusk, field_of_view_deg=38, sun_azimuth_deg=-35, sun_elevation_deg=-1, horizon_fraction=0.33
+        lighting=dusk, field_of_view_deg=38, sun_azimuth_deg=-35, sun_elevation_deg=-1, horizon_fraction=0.28
     )
     image = draw_landscape(
-        _draw_lenses(view, context.rng, light_elevation_deg=-7), view, Landscape.MOUNTAINS, context.rng
+        _draw_lenses(view, context.rng, light_elevation_deg=-3),
+        view,
+        Landscape.MOUNTAINS,
+        context.rng,
+        CLEAR_MOUNTAIN_AIR,
     )
-    return image * (0.25 + 0.75 * smoothstep(-8, 3, view.elevation_deg))[..., None]
+    return image * (0.4 + 0.6 * smoothstep(-8, 3, view.elevation_deg))[..., None]
 
 
 def render_nacreous(context: SceneContext) -> FloatArray:
@@ -113,6 +119,6 @@ def render_nacreous(context: SceneContext) -> FloatArray:
         veil = smoothstep(-3.5, 0.5, thickness + 0.4 * fibres) ** 3
         order = 0.75 * thickness + 0.3 * across + 0.22 * sample_noise(rng, along / 1.2, across / 2.5, 2.6)
         color = sample_gradient(order % 1, NACREOUS_COLORS_BY_ORDER) * np.exp(0.1 * fibres)[..., None]
-        color = blend_layer(color, [1.1, 1.0, 0.92], 0.1 + 0.5 * smoothstep(0.5, 1.3, thickness))
+        color = blend_layer(color, [1.1, 1.0, 0.92], 0.16 + 0.5 * smoothstep(0.5, 1.3, thickness))
         image = blend_layer(image, color, 0.85 * smoothstep(-0.3, 1.0, thickness) ** 2 + 0.035 * veil)
     return draw_landscape(image, view, Landscape.SNOW, rng)

@@ -6,19 +6,19 @@ import numpy as np
 
 from illustrations import lighting
 from illustrations.arrays import FloatArray, blend_layer, parse_color, smoothstep
-from illustrations.land import Landscape, draw_landscape
+from illustrations.land import Landscape, Weather, draw_landscape
 from illustrations.sky import render_sky
 from illustrations.view import SceneContext, get_direction
 from illustrations.volume.anvils import Anvil, add_anvil
 from illustrations.volume.fields import sample_smooth_noise, unite_fields, warp_field
 from illustrations.volume.grid import create_grid
-from illustrations.volume.heaps import build_heap, build_heap_field
+from illustrations.volume.heaps import build_heap
 from illustrations.volume.march import Scattering
 from illustrations.volume.medium import Surface
 from illustrations.volume.rain import draw_lightning, draw_rain
 from illustrations.volume.renderer import Cloud, composite_cloud, render_cloud
 from illustrations.volume.spheres import Tower, rasterize_spheres
-from illustrations.volume.telephoto import compress_sky
+from illustrations.volume.telephoto import compress_sky, raise_observer
 
 
 def render_cumulonimbus(context: SceneContext) -> FloatArray:
@@ -51,7 +51,7 @@ def render_cumulonimbus(context: SceneContext) -> FloatArray:
     anvil = Anvil(x_km=0.0, y_km=43, top_km=12.5, radius_km=6.0, flare_height_km=5.0, downwind_stretch=1.9)
     layer = render_cloud(view, add_anvil(rng, heap, anvil))
     sky = render_sky(view)
-    rain_color = parse_color("#3f5478")
+    rain_color = parse_color("#44536d")
     image = draw_rain(
         sky, view, rng, x_km=2.2, y_km=42, radius_km=6.5, top_km=1.7, color=rain_color, optical_depth=2.6
     )
@@ -59,7 +59,9 @@ def render_cumulonimbus(context: SceneContext) -> FloatArray:
     albedo = 0.25 + 0.75 * smoothstep(1.2, 5.0, layer.height_km)[..., None]
     haze = blend_layer(sky, rain_color, 0.8 * smoothstep(6, 1.5, layer.height_km))
     image = composite_cloud(image, view, layer, visibility_km=130, haze=haze, albedo=albedo)
-    return draw_landscape(image, view, Landscape.SEA if context.variant else Landscape.PLAIN, rng)
+    return draw_landscape(
+        image, view, Landscape.SEA if context.variant else raise_observer(Landscape.PLAIN, 0.09), rng
+    )
 
 
 def render_incus(context: SceneContext) -> FloatArray:
@@ -68,9 +70,9 @@ def render_incus(context: SceneContext) -> FloatArray:
     view = context.create_view(
         lighting=evening,
         field_of_view_deg=17,
-        sun_azimuth_deg=-116,
+        sun_azimuth_deg=-112,
         sun_elevation_deg=-2,
-        horizon_fraction=0.12,
+        horizon_fraction=0.1,
     )
     grid = create_grid(
         view, slope=(-0.17, 0.18), y_km=(77, 103), z_km=(0.8, 14.2), voxel_counts=(420, 220, 210)
@@ -84,20 +86,29 @@ def render_incus(context: SceneContext) -> FloatArray:
         Tower(x_km=-8.4, y_km=88.0, top_km=4.8, radius_km=1.7),
         Tower(x_km=6.2, y_km=88.0, top_km=3.8, radius_km=1.5),
         Tower(x_km=-11.2, y_km=88.0, top_km=3.4, radius_km=1.4),
+        Tower(x_km=8.8, y_km=85.0, top_km=3.1, radius_km=1.3),
+        Tower(x_km=11.0, y_km=85.0, top_km=2.4, radius_km=0.9),
     ]
     heap = build_heap(rng, grid, towers, base_km=1.2, scale_km=1.9, wispiness=0.05)
-    anvil = Anvil(x_km=-1.8, y_km=90, top_km=13, radius_km=10, flare_height_km=7, downwind_stretch=1.6)
+    anvil = Anvil(x_km=-1.8, y_km=90, top_km=13, radius_km=10.3, flare_height_km=7, downwind_stretch=1.6)
     layer = render_cloud(view, add_anvil(rng, heap, anvil))
     # The Earth's shadow rises through the storm, so the light is reddest at its foot.
     sunlight = blend_layer([0.9, 0.28, 0.17], [2.1, 1.2, 0.65], smoothstep(3, 13, layer.height_km))
-    sunlight *= smoothstep(0, 6, layer.height_km)[..., None]
+    sunlight *= smoothstep(1, 6, layer.height_km)[..., None]
     sky = render_sky(view)
-    image = composite_cloud(sky, view, layer, visibility_km=300, sunlight=sunlight)
-    foreground = render_cloud(
-        view, build_heap_field(rng, view, y_km=(40, 75), base_km=1, radius_km=0.65, cloud_count=20)
+    image = draw_rain(
+        sky,
+        view,
+        rng,
+        x_km=-1,
+        y_km=90,
+        radius_km=7,
+        top_km=1.6,
+        color=parse_color("#6b5678"),
+        optical_depth=1.4,
     )
-    image = composite_cloud(image, view, foreground, visibility_km=130, haze=sky, sunlight=(0.05, 0.03, 0.04))
-    return draw_landscape(image, view, Landscape.PLAIN, rng)
+    image = composite_cloud(image, view, layer, visibility_km=300, sunlight=sunlight)
+    return draw_landscape(image, view, raise_observer(Landscape.HILLS, 0.3), rng, Weather(visibility_km=80))
 
 
 def _create_pouches(rng: np.random.Generator, spacing_km: float, base_km: float) -> FloatArray:

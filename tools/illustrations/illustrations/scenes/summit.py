@@ -1,12 +1,14 @@
 """Clouds that are anchored to a mountain's summit."""
 
+from dataclasses import replace
+
 import numpy as np
 
 from illustrations import lighting
 from illustrations.arrays import FloatArray, smoothstep
 from illustrations.land import Landscape, draw_landscape
 from illustrations.sky import render_sky
-from illustrations.view import SceneContext
+from illustrations.view import SceneContext, get_direction
 from illustrations.volume.fields import sample_billow_noise, sample_fractal_noise, sample_smooth_noise
 from illustrations.volume.grid import create_grid
 from illustrations.volume.lenses import Plate, build_lenses
@@ -14,17 +16,17 @@ from illustrations.volume.march import Scattering
 from illustrations.volume.medium import Surface
 from illustrations.volume.mountain import Mountain, draw_mountain
 from illustrations.volume.renderer import Cloud, composite_cloud, render_cloud
-from illustrations.volume.telephoto import compress_sky
+from illustrations.volume.telephoto import compress_sky, raise_observer
 
 
 def render_cap_cloud(context: SceneContext) -> FloatArray:
     rng = context.rng
     view = context.create_view(
         lighting=compress_sky(lighting.GOLDEN, 2.2),
-        field_of_view_deg=30,
-        sun_azimuth_deg=-100,
+        field_of_view_deg=27,
+        sun_azimuth_deg=-110,
         sun_elevation_deg=11,
-        horizon_fraction=0.17,
+        horizon_fraction=0.1,
     )
 
     def get_cone_height_km(x: FloatArray, y: FloatArray) -> FloatArray:
@@ -77,16 +79,16 @@ def render_cap_cloud(context: SceneContext) -> FloatArray:
     cap = build_lenses(rng, grid, plates, scale_km=0.22, extinction_per_km=13)
     layer = render_cloud(view, cap, max_distance_km=distance_km)
     image = composite_cloud(image, view, layer, visibility_km=90, haze=sky)
-    return draw_landscape(image, view, Landscape.LAKE, rng)
+    return draw_landscape(image, view, raise_observer(Landscape.FOREST, 0.2), rng)
 
 
 def render_banner_cloud(context: SceneContext) -> FloatArray:
     rng = context.rng
     view = context.create_view(
-        lighting=compress_sky(lighting.NOON, 2.2),
+        lighting=compress_sky(replace(lighting.MORNING, sunlight=np.array([1.6, 1.35, 1.05])), 2.4),
         field_of_view_deg=29,
-        sun_azimuth_deg=102,
-        sun_elevation_deg=24,
+        sun_azimuth_deg=-112,
+        sun_elevation_deg=20,
         horizon_fraction=-0.1,
     )
     summit_x_km, summit_km = -0.85, 2.65
@@ -105,9 +107,9 @@ def render_banner_cloud(context: SceneContext) -> FloatArray:
         get_horn_height_km,
         distance_km=9,
         half_width_km=4.0,
-        roughness_km=0.07,
+        roughness_km=0.125,
         snow_line_km=-0.3,
-        max_snow_slope=1.5,
+        max_snow_slope=1.85,
     )
     sky = render_sky(view)
     image, distance_km = draw_mountain(sky, view, horn, rng, visibility_km=70)
@@ -122,10 +124,10 @@ def render_banner_cloud(context: SceneContext) -> FloatArray:
     plume = Cloud(
         grid,
         np.minimum(plume_km, downwind_km - 0.05),
-        wispiness=0.5 + 0.5 * smoothstep(0.2, 2.2, downwind_km),
+        wispiness=0.35 + 0.65 * smoothstep(0.2, 2.2, downwind_km),
         crisp=Surface(55, 0.02, 0.02, (0.9, 0.9, 0.9)),
-        wispy=Surface(4, 0.2, 0.065, (2.4, 1.1, 0.9)),
+        wispy=Surface(4, 0.18, 0.06, (1.9, 1.1, 0.9)),
         scattering=Scattering(shadow_ratio=0.15, diffusion_ratio=0.1),
     )
-    layer = render_cloud(view, plume, max_distance_km=distance_km)
+    layer = render_cloud(view, plume, sun_direction=get_direction(-112, 34), max_distance_km=distance_km)
     return composite_cloud(image, view, layer, visibility_km=90, haze=sky)

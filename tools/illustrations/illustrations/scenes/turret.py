@@ -15,7 +15,7 @@ from illustrations.volume.march import Scattering
 from illustrations.volume.medium import Surface
 from illustrations.volume.renderer import Cloud, composite_cloud, render_cloud
 from illustrations.volume.spheres import Tower, add_billows, rasterize_spheres
-from illustrations.volume.telephoto import compress_sky
+from illustrations.volume.telephoto import compress_sky, raise_observer
 
 
 def _create_turret_row(
@@ -46,7 +46,7 @@ def render_castellanus(context: SceneContext) -> FloatArray:
     view = context.create_view(
         lighting=compress_sky(lighting.GOLDEN, 2.0),
         field_of_view_deg=30,
-        sun_azimuth_deg=-135,
+        sun_azimuth_deg=-124,
         sun_elevation_deg=18,
     )
     image = sky = render_sky(view)
@@ -57,9 +57,9 @@ def render_castellanus(context: SceneContext) -> FloatArray:
             view, slope=(-0.33, 0.31), y_km=y_range_km, z_km=(2.85, 5.15), voxel_counts=(540, 190, 120)
         )
         towers = _create_turret_row(rng, x_km, y_km, base_km)
-        row = build_heap(rng, grid, towers, base_km=base_km, scale_km=0.45, wispiness=0.3)
+        row = build_heap(rng, grid, towers, base_km=base_km, scale_km=0.45, wispiness=0.38)
         image = composite_cloud(image, view, render_cloud(view, row), visibility_km=70, haze=sky)
-    return draw_landscape(image, view, Landscape.TOWN, rng)
+    return draw_landscape(image, view, raise_observer(Landscape.TOWN, 0.055), rng)
 
 
 def render_floccus(context: SceneContext) -> FloatArray:
@@ -72,7 +72,7 @@ def render_floccus(context: SceneContext) -> FloatArray:
         horizon_fraction=0.07,
     )
     base_km = 4.0
-    grid = create_grid(view, slope=(-0.52, 0.52), y_km=(6, 40), z_km=(3.1, 4.7), voxel_counts=(400, 600, 81))
+    grid = create_grid(view, slope=(-0.52, 0.52), y_km=(6, 40), z_km=(2.9, 4.6), voxel_counts=(400, 600, 81))
     tufts = []
     sampler = qmc.PoissonDisk(2, radius=1.2, l_bounds=(-17, 7), u_bounds=(17, 38), rng=rng)
     for x_km, y_km in sampler.fill_space():
@@ -86,17 +86,17 @@ def render_floccus(context: SceneContext) -> FloatArray:
     # Each head sheds a tapering trail that the wind shear bends to the left.
     fall = rng.random(len(heads))[:, None] * np.linspace(0.3, 1, 7)
     trails = np.repeat(heads[:, None], fall.shape[1], axis=1)
-    trails[..., 0] -= 1.5 * heads[:, 3:] * fall**2
-    trails[..., 2] -= 2.9 * heads[:, 3:] * fall
-    trails[..., 3] *= 0.75 - 0.5 * fall
+    trails[..., 0] -= 2.2 * heads[:, 3:] * fall**2
+    trails[..., 2] -= 3.6 * heads[:, 3:] * fall
+    trails[..., 3] *= 0.75 - 0.42 * fall
     spheres = np.concatenate([add_billows(rng, heads, 1), trails.reshape(-1, 4)])
     depth_km = warp_field(rng, grid, rasterize_spheres(grid, spheres, 0.15, 0.008), 0.016, 0.3)
     patches = sample_fractal_noise(rng, grid.x_km, grid.y_km)
     cloud = Cloud(
         grid,
         depth_km,
-        wispiness=0.42 + 0.58 * smoothstep(0.12, -0.1, grid.z_km - base_km + 0.02 * patches),
-        crisp=Surface(60, 0.02, 0.022, (0.8, 0.8, 0.8)),
+        wispiness=0.3 + 0.7 * smoothstep(0.12, -0.1, grid.z_km - base_km + 0.02 * patches),
+        crisp=Surface(60, 0.02, 0.025, (0.7, 0.7, 0.7)),
         wispy=Surface(3.0, 0.17, 0.05, (1.0, 1.0, 1.6)),
         scattering=Scattering(shadow_ratio=0.2, diffusion_ratio=0.15),
     )

@@ -1,7 +1,5 @@
 """Lowerings of a thunderstorm's base under a rotating updraft."""
 
-from dataclasses import replace
-
 import numpy as np
 
 from illustrations import lighting
@@ -30,11 +28,14 @@ def _build_storm_base(rng: np.random.Generator, grid: Grid, base_km: float, cent
     lumps_km = 0.04 * sample_billow_noise(rng, u / 0.8, v / 0.8) + 0.04 * sample_fractal_noise(
         rng, u / 2.5, v / 2.5
     )
-    return grid.z_km - base_km + lumps_km
+    # The base lifts out of the grid towards its far edge, which exposes the bright horizon.
+    far_km = float(grid.y_km.max())
+    lift_km = 0.9 * smoothstep(0.78 * far_km, 1.05 * far_km, grid.y_km)
+    return np.asarray(grid.z_km - base_km - lift_km + lumps_km)
 
 
 def _render_storm_base(view: View, grid: Grid, depth_km: FloatArray, wispiness: FloatArray) -> CloudLayer:
-    """Light the cloud from the clear horizon on the left, and fade out its far edge."""
+    """Light the cloud from the clear horizon on the left."""
     cloud = Cloud(
         grid,
         depth_km,
@@ -43,12 +44,7 @@ def _render_storm_base(view: View, grid: Grid, depth_km: FloatArray, wispiness: 
         wispy=Surface(22, 0.06, 0.024, (1.1, 1.1, 0.9)),
         scattering=Scattering(shadow_ratio=0.16, diffusion_ratio=0.14, forward_gain=0.1),
     )
-    layer = render_cloud(view, cloud, sun_direction=get_direction(-80, -11))
-    far_km = float(grid.y_km.max())
-    return replace(
-        layer,
-        opacity=layer.opacity * smoothstep(far_km, 0.8 * far_km, layer.distance_km * view.directions[..., 1]),
-    )
+    return render_cloud(view, cloud, sun_direction=get_direction(-104, -7))
 
 
 def render_murus(context: SceneContext) -> FloatArray:
@@ -61,10 +57,10 @@ def render_murus(context: SceneContext) -> FloatArray:
         horizon_fraction=0.13,
     )
     grid = create_grid(
-        view, slope=(-0.75, 0.62), y_km=(1.5, 6.4), z_km=(0.1, 1.9), voxel_counts=(400, 330, 150)
+        view, slope=(-0.75, 0.62), y_km=(1.5, 7.6), z_km=(0.1, 1.9), voxel_counts=(400, 330, 150)
     )
     x, y, z = grid.x_km, grid.y_km - 4.4, grid.z_km
-    bands_km = 0.04 * sample_smooth_noise(rng, x / 1.8, y / 1.8, z / 0.2)
+    bands_km = 0.05 * sample_smooth_noise(rng, x / 2.5, y / 2.5, (z + 0.06 * x) / 0.2)
     lumps_km = 0.03 * sample_billow_noise(rng, x / 0.5, y / 0.5, z / 0.4)
     side_km = 1.0 + 0.1 * (z - 0.5) - np.hypot(x + 0.1, y) + bands_km + lumps_km
     scud_km = 0.035 * sample_fractal_noise(rng, x / 0.55, y / 0.55)
@@ -72,10 +68,12 @@ def render_murus(context: SceneContext) -> FloatArray:
     tail_km = 0.17 - 0.11 * (x - 0.8).clip(0) - np.hypot(y / 2, z - 0.47) + 0.6 * lumps_km
     lowering_km = unite_fields(wall_km, np.minimum(tail_km, x), 0.12)
     depth_km = unite_fields(lowering_km, _build_storm_base(rng, grid, 1.22, 4.4), 0.15)
-    layer = _render_storm_base(view, grid, depth_km, 0.6 + 0.4 * smoothstep(0.8, 0.5, z))
+    layer = _render_storm_base(view, grid, depth_km, 0.6 + 0.4 * smoothstep(0.7, 0.45, z))
 
     backdrop = sample_gradient(view.elevation_deg, {0: "#e6b877", 3: "#ecd5a0", 8: "#c4c1aa", 14: "#8b9698"})
-    sunlight = sample_gradient(layer.height_km, {0.4: "#4d545c", 0.9: "#6b7076", 1.25: "#858b90"})
+    sunlight = sample_gradient(
+        layer.height_km, {0.4: "#5c6168", 0.8: "#8a8a88", 1.1: "#7d838a", 1.3: "#777f89"}
+    )
     rain_color = parse_color("#4d5f6e")
     image = draw_rain(
         backdrop, view, rng, x_km=4.3, y_km=8, radius_km=1.5, top_km=2.2, color=rain_color, optical_depth=3
@@ -103,17 +101,17 @@ def render_tuba(context: SceneContext) -> FloatArray:
         horizon_fraction=0.12,
     )
     grid = create_grid(
-        view, slope=(-0.6, 0.52), y_km=(1.3, 5.2), z_km=(0.1, 1.5), voxel_counts=(400, 380, 140)
+        view, slope=(-0.6, 0.52), y_km=(1.3, 5.8), z_km=(0.1, 1.5), voxel_counts=(400, 380, 140)
     )
     descent = ((1.0 - grid.z_km) / 0.82).clip(0, 1.2)
     x = grid.x_km + 0.06 - 0.2 * descent**2 - 0.035 * np.sin(descent * 6.5)
     y = grid.y_km - 2.9
-    radius_km = 0.11 * (1 - descent) + 0.17 * np.exp(-descent / 0.2) + 0.022
-    grooves_km = 0.055 * radius_km * sample_smooth_noise(rng, x / 0.5, y / 0.5, (grid.z_km + 0.3 * x) / 0.09)
-    funnel_km = np.minimum(radius_km - np.hypot(x, y) + grooves_km, 0.25 * (1.05 - descent))
+    radius_km = 0.12 * (1 - descent) + 0.17 * np.exp(-descent / 0.2) + 0.03
+    grooves_km = 0.04 * radius_km * sample_smooth_noise(rng, x / 0.5, y / 0.5, (grid.z_km + 0.3 * x) / 0.09)
+    funnel_km = np.minimum(radius_km - np.hypot(x, y) + grooves_km, 0.4 * (1.03 - descent))
     collar_km = 0.14 * np.exp(-((np.hypot(grid.x_km, y) / 0.6) ** 2))
     depth_km = unite_fields(funnel_km, _build_storm_base(rng, grid, 1.1, 2.9) + collar_km, 0.12)
-    layer = _render_storm_base(view, grid, depth_km, 0.15 + 0.75 * smoothstep(0.65, 1.0, grid.z_km))
+    layer = _render_storm_base(view, grid, depth_km, 0.25 + 0.65 * smoothstep(0.65, 1.0, grid.z_km))
 
     backdrop = sample_gradient(view.elevation_deg, {0: "#b9c5c6", 3: "#d3dad3", 8: "#bcc8cb", 14: "#93a3b0"})
     rain_color = parse_color("#657789")
@@ -126,7 +124,7 @@ def render_tuba(context: SceneContext) -> FloatArray:
         layer,
         visibility_km=40,
         haze=parse_color("#7c8c9b"),
-        sunlight=(0.13, 0.15, 0.185),
+        sunlight=(0.125, 0.145, 0.175),
         skylight=(0.04, 0.06, 0.1),
         groundlight=(0.014, 0.024, 0.045),
     )

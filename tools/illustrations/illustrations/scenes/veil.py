@@ -1,12 +1,13 @@
 """Smooth accessory clouds that a growing tower lifts or pierces."""
 
 from dataclasses import replace
+from functools import partial
 
 import numpy as np
 from numpy.typing import ArrayLike
 
 from illustrations import lighting
-from illustrations.arrays import FloatArray
+from illustrations.arrays import FloatArray, blend_layer
 from illustrations.land import Landscape, draw_landscape
 from illustrations.sky import render_sky
 from illustrations.view import SceneContext, View
@@ -19,19 +20,16 @@ from illustrations.volume.telephoto import compress_sky
 
 
 def _draw_veiled_heap(view: View, heap: Cloud, veil: Cloud, veil_albedo: ArrayLike) -> FloatArray:
-    """Draw all of `veil`, then `heap`, then the part of `veil` that is in front of `heap`."""
+    """Draw all of `veil` over the sky, and over `heap` only the part that is in front of it."""
     sky = render_sky(view)
+    composite = partial(composite_cloud, view=view, visibility_km=110, haze=sky)
     heap_layer = render_cloud(view, heap)
-    front_layer = render_cloud(view, veil, max_distance_km=heap_layer.distance_km)
-    front_layer = replace(front_layer, opacity=front_layer.opacity * heap_layer.opacity)
-    image = sky
-    for layer, albedo in (
-        (render_cloud(view, veil), veil_albedo),
-        (heap_layer, 1.0),
-        (front_layer, veil_albedo),
-    ):
-        image = composite_cloud(image, view, layer, visibility_km=110, haze=sky, albedo=albedo)
-    return image
+    heap_distance_km = np.where(heap_layer.opacity > 0.01, heap_layer.distance_km, heap.grid.y_km.max())
+    front_layer = render_cloud(view, veil, max_distance_km=heap_distance_km)
+    opaque_heap = composite(sky, layer=replace(heap_layer, opacity=np.ones_like(heap_layer.opacity)))
+    veiled_heap = composite(opaque_heap, layer=front_layer, albedo=veil_albedo)
+    veiled_sky = composite(sky, layer=render_cloud(view, veil), albedo=veil_albedo)
+    return blend_layer(veiled_sky, veiled_heap, heap_layer.opacity)
 
 
 def render_pileus(context: SceneContext) -> FloatArray:
@@ -56,13 +54,13 @@ def render_pileus(context: SceneContext) -> FloatArray:
     ]
     heap = build_heap(rng, heap_grid, towers, base_km=1.5, scale_km=0.9, wispiness=0.03)
     cap_grid = create_grid(
-        view, slope=(-0.15, 0.15), y_km=(18, 21.5), z_km=(6, 7.9), voxel_counts=(240, 120, 150)
+        view, slope=(-0.15, 0.15), y_km=(18, 21.5), z_km=(5.9, 7.8), voxel_counts=(240, 120, 150)
     )
     plates = [
-        Plate(x_km=0.0, y_km=19.7, z_km=7.2, radius_km=2.4, half_thickness_km=0.22, arch_km=0.85),
-        Plate(x_km=0.1, y_km=19.7, z_km=7.52, radius_km=1.7, half_thickness_km=0.1, arch_km=0.48),
+        Plate(x_km=0.0, y_km=19.6, z_km=7.05, radius_km=2.4, half_thickness_km=0.2, arch_km=0.8),
+        Plate(x_km=0.1, y_km=19.6, z_km=7.42, radius_km=1.7, half_thickness_km=0.1, arch_km=0.48),
     ]
-    cap = build_lenses(rng, cap_grid, plates, scale_km=0.2, extinction_per_km=4)
+    cap = build_lenses(rng, cap_grid, plates, scale_km=0.24, extinction_per_km=3.2)
     return _draw_veiled_heap(view, heap, cap, veil_albedo=1.3)
 
 
@@ -87,13 +85,13 @@ def render_velum(context: SceneContext) -> FloatArray:
     ]
     heap = build_heap(rng, heap_grid, towers, base_km=1.0, scale_km=1.15, wispiness=0.05)
     veil_grid = create_grid(
-        view, slope=(-0.35, 0.35), y_km=(19.5, 28), z_km=(3, 4.6), voxel_counts=(300, 150, 90)
+        view, slope=(-0.35, 0.35), y_km=(18.8, 27), z_km=(3, 4.6), voxel_counts=(300, 150, 90)
     )
     plates = [
         Plate(
             x_km=-0.3,
-            y_km=23.6,
-            z_km=3.75,
+            y_km=22.8,
+            z_km=3.6,
             radius_km=7.6,
             half_thickness_km=0.2,
             arch_km=0.1,
@@ -101,8 +99,8 @@ def render_velum(context: SceneContext) -> FloatArray:
         ),
         Plate(
             x_km=2.2,
-            y_km=23.5,
-            z_km=4.25,
+            y_km=22.8,
+            z_km=4.15,
             radius_km=4.8,
             half_thickness_km=0.08,
             arch_km=0.05,
@@ -110,5 +108,5 @@ def render_velum(context: SceneContext) -> FloatArray:
         ),
     ]
     veil = build_lenses(rng, veil_grid, plates, scale_km=0.22, extinction_per_km=3)
-    image = _draw_veiled_heap(view, heap, veil, veil_albedo=(0.14, 0.17, 0.25))
+    image = _draw_veiled_heap(view, heap, veil, veil_albedo=(0.17, 0.2, 0.3))
     return draw_landscape(image, view, Landscape.HILLS, rng)

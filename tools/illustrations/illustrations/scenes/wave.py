@@ -7,7 +7,7 @@ from scipy import ndimage
 
 from illustrations import lighting
 from illustrations.arrays import FloatArray, blend_layer, parse_color, sample_gradient, smoothstep
-from illustrations.land import Landscape, draw_landscape
+from illustrations.land import Landscape, Weather, draw_landscape
 from illustrations.sky import render_sky
 from illustrations.view import SceneContext, get_direction
 from illustrations.volume.fields import sample_fractal_noise, sample_smooth_noise
@@ -16,7 +16,7 @@ from illustrations.volume.heaps import build_heap_field
 from illustrations.volume.march import Scattering
 from illustrations.volume.medium import Surface
 from illustrations.volume.renderer import Cloud, composite_cloud, render_cloud
-from illustrations.volume.telephoto import compress_sky
+from illustrations.volume.telephoto import compress_sky, raise_observer
 
 ADVECTION_STEP_COUNT = 60
 
@@ -34,12 +34,12 @@ def _trace_shear_layer(x: FloatArray, z: FloatArray, duration: FloatArray) -> tu
 def render_fluctus(context: SceneContext) -> FloatArray:
     rng = context.rng
     view = context.create_view(
-        lighting=replace(compress_sky(lighting.SUNSET, 2.8), sunlight=np.array([1.7, 1.05, 0.6])),
-        field_of_view_deg=25,
+        lighting=replace(compress_sky(lighting.SUNSET, 2.8), sunlight=np.array([2.0, 1.2, 0.65])),
+        field_of_view_deg=23,
         sun_azimuth_deg=-60,
         sun_elevation_deg=7,
     )
-    distance_km, layer_height_km, km_per_radian = 14.0, 2.3, 0.24
+    distance_km, layer_height_km, km_per_radian = 14.0, 2.3, 0.195
     grid = create_grid(
         view, slope=(-0.3, 0.28), y_km=(13.3, 14.7), z_km=(1.2, 3.2), voxel_counts=(540, 66, 170)
     )
@@ -47,9 +47,9 @@ def render_fluctus(context: SceneContext) -> FloatArray:
     x_km = grid.x_km[:, :1] / grid.y_km[:, :1] * distance_km
     section_z_km = grid.z_km - layer_height_km - 0.035 * x_km
     x = x_km / km_per_radian + 0.3 * sample_smooth_noise(rng, x_km / 4)
-    size = 1.2 - 0.035 * x_km**2
-    _, origin_z = _trace_shear_layer(x, section_z_km / km_per_radian / size, 4.5 + 0.22 * x_km)
-    is_cloud = ((origin_z < 0) & (section_z_km > -0.68 + 0.05 * sample_smooth_noise(rng, x_km / 3)))[:, 0]
+    size = 1.2 - 0.04 * x_km**2
+    _, origin_z = _trace_shear_layer(x, section_z_km / km_per_radian / size, 4.1 + 0.3 * x_km)
+    is_cloud = ((origin_z < 0) & (section_z_km > -0.85 + 0.06 * sample_smooth_noise(rng, x_km / 3)))[:, 0]
     spacing_km = (distance_km / grid.mapping.voxels_per_slope, 1 / grid.mapping.voxels_per_height_km)
     section_km = np.subtract(
         *(ndimage.distance_transform_edt(mask, spacing_km) for mask in (is_cloud, ~is_cloud))
@@ -60,18 +60,23 @@ def render_fluctus(context: SceneContext) -> FloatArray:
     depth_km = ndimage.map_coordinates(
         ndimage.gaussian_filter(section_km, 1), indices, order=1, mode="nearest"
     )
-    streaks_km = 0.028 * sample_fractal_noise(rng, x_km / 2.2, origin_z.clip(-4, 1) / 1.1, grid.y_km)
+    streaks_km = 0.02 * sample_fractal_noise(rng, x_km / 2.2, origin_z.clip(-4, 1) / 1.1, grid.y_km)
     cloud = Cloud(
         grid,
-        depth_km + streaks_km + 0.04 - 0.6 * (grid.y_km - distance_km) ** 2,
-        wispiness=0.8 + 0.2 * smoothstep(-0.25, -0.55, section_z_km),
-        crisp=Surface(50, 0.03, 0.018, (0.9, 0.9, 0.9)),
-        wispy=Surface(3.5, 0.19, 0.036, (1.9, 1.2, 0.8)),
-        scattering=Scattering(shadow_ratio=0.25, diffusion_ratio=0.16),
+        np.minimum(depth_km, 0.11 + 0.2 * smoothstep(-0.7, 0, section_z_km))
+        + streaks_km
+        + 0.035
+        - 0.6 * (grid.y_km - distance_km) ** 2,
+        wispiness=0.6 + 0.4 * smoothstep(-0.1, -0.5, section_z_km),
+        crisp=Surface(24, 0.07, 0.04, (0.9, 0.9, 0.9)),
+        wispy=Surface(3.5, 0.19, 0.05, (1.8, 1.0, 0.7)),
+        scattering=Scattering(shadow_ratio=0.3, diffusion_ratio=0.2),
     )
-    layer = render_cloud(view, cloud, sun_direction=get_direction(-125, 24))
-    image = composite_cloud(render_sky(view), view, layer, visibility_km=70)
-    return draw_landscape(image, view, Landscape.LAKE, rng)
+    layer = render_cloud(view, cloud, sun_direction=get_direction(-96, 24))
+    above_layer_km = layer.height_km - layer_height_km - 0.035 * distance_km * view.directions[..., 0]
+    sunlight = blend_layer([0.22, 0.12, 0.14], view.lighting.sunlight, smoothstep(-0.7, 0.35, above_layer_km))
+    image = composite_cloud(render_sky(view), view, layer, visibility_km=70, sunlight=sunlight)
+    return draw_landscape(image, view, raise_observer(Landscape.FOREST, 0.25), rng, Weather(visibility_km=70))
 
 
 def render_asperitas(context: SceneContext) -> FloatArray:
@@ -127,21 +132,24 @@ def render_horseshoe_vortex(context: SceneContext) -> FloatArray:
         view, slope=(-0.15, 0.15), y_km=(5.75, 6.25), z_km=(0.35, 1.6), voxel_counts=(260, 75, 200)
     )
     x = grid.x_km + 0.16 * (grid.z_km - 1.1) + 0.014 * sample_smooth_noise(rng, grid.z_km / 0.5, grid.x_km)
-    y, z = grid.y_km - 6, (grid.z_km - 0.93) / 1.2
+    y, z = grid.y_km - 6, (grid.z_km - 0.9) / 1.2
     arc_rad = np.arctan2(x, z)
     radial_km = np.hypot(x, np.maximum(z, 0.45 * z)) - 0.37
-    leg_fraction = np.abs(arc_rad + 0.1) / 2.25
+    leg_fraction = np.abs(arc_rad + 0.1) / 2.35
     twist_rad = arc_rad * 5
     twisted_x = radial_km * np.cos(twist_rad) - y * np.sin(twist_rad)
     twisted_y = radial_km * np.sin(twist_rad) + y * np.cos(twist_rad)
     strands_km = 0.011 * sample_fractal_noise(rng, arc_rad * 1.1, twisted_x / 0.16, twisted_y / 0.16)
     cloud = Cloud(
         grid,
-        0.09 * (1 - leg_fraction**2.6) - np.hypot(radial_km, y) + strands_km,
+        0.083 * (1 - leg_fraction**3)
+        - 0.1 * smoothstep(0.85, 1.05, leg_fraction)
+        - np.hypot(radial_km, y)
+        + strands_km,
         wispiness=0.7 + 0.4 * leg_fraction,
         crisp=Surface(110, 0.02, 0.008, (0.35, 0.35, 0.35)),
         wispy=Surface(15, 0.075, 0.012, (0.45, 0.45, 0.45)),
         scattering=Scattering(shadow_ratio=0.25, diffusion_ratio=0.2),
     )
     image = composite_cloud(image, view, render_cloud(view, cloud), visibility_km=60)
-    return draw_landscape(image, view, Landscape.SNOW, rng)
+    return draw_landscape(image, view, raise_observer(Landscape.SNOW, 0.14), rng)

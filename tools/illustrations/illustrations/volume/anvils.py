@@ -33,9 +33,9 @@ def add_anvil(rng: np.random.Generator, heap: Cloud, anvil: Anvil) -> Cloud:
     x, y = (grid.x_km - anvil.x_km) / anvil.radius_km, (grid.y_km - anvil.y_km) / anvil.radius_km
     x = x / (1 + (anvil.downwind_stretch - 1) * smoothstep(-0.5, 0.8, x))
     radius = np.hypot(x, y) + 1e-3
-    ribs = sample_fractal_noise(rng, 1.6 * x / radius, 1.6 * y / radius, 0.35 * radius)
+    ribs = sample_fractal_noise(rng, 1.9 * x / radius, 1.9 * y / radius, 0.25 * radius)
     undulation_km = 0.07 * sample_smooth_noise(rng, 1.2 * x, 1.2 * y)
-    radius *= 1 + 0.035 * ribs
+    radius *= 1 + 0.04 * ribs
 
     below_top_km = anvil.top_km + undulation_km - 0.45 * radius**2 - grid.z_km
     thickness_km = anvil.flare_height_km * np.exp(-((radius / 0.45) ** 1.3)) + 1.0 * (1 - radius**2)
@@ -48,5 +48,5 @@ def add_anvil(rng: np.random.Generator, heap: Cloud, anvil: Anvil) -> Cloud:
         heap,
         depth_km=unite_fields(heap.depth_km, anvil_km, 0.15),
         wispiness=np.maximum(heap.wispiness, ice_fraction),
-        wispy=Surface(3.6, 0.34, 0.06, (16.0, 10.0, 4.5)),
+        wispy=Surface(2.8, 0.42, 0.04, (18.0, 10.0, 5.0)),
     )

@@ -45,7 +45,7 @@ def bake_light_cache(medium: Medium, sun_direction: Vector, diffusion_ratio: flo
     optical_depth = _integrate_to_sun(medium.mapping, extinction, sun_direction)
     direct_light = np.exp(-diffusion_ratio * optical_depth)
     generator = np.random.default_rng(0)
-    diffuse = np.zeros((*extinction.shape, 3), np.float32)
+    diffuse: FloatArray = np.zeros((*extinction.shape, 3), np.float32)
     coverage = np.maximum(_blur_cells(is_occupied.astype(np.float32)), 1e-6)[..., None]
     for _ in range(BOUNCE_COUNT):
         diffuse[..., 0] += direct_light

@@ -13,7 +13,7 @@ from illustrations.volume.fields import sample_fractal_noise, sample_smooth_nois
 
 MAP_EDGE_TEXELS = 1100
 MISS_DISTANCE_KM = 1e4
-ROCK_ALBEDO = np.array([0.085, 0.075, 0.07])
+ROCK_ALBEDO = np.array([0.075, 0.062, 0.055])
 SNOW_ALBEDO = np.array([0.82, 0.84, 0.88])
 FOREST_ALBEDO = np.array([0.02, 0.035, 0.02])
 
@@ -59,15 +59,17 @@ def draw_mountain(
     )
     normals = np.stack([-x_slope, -y_slope, np.ones_like(x_slope)], axis=-1)
     normals /= np.linalg.norm(normals, axis=-1, keepdims=True)
+    crags = np.column_stack([sample_fractal_noise(rng, *(points * (7, 7, 9)).T) for _ in range(3)])
 
-    patches = sample_fractal_noise(rng, points[:, 0] * 3, points[:, 1] * 3, points[:, 2] * 6)
-    steepness = np.hypot(x_slope, y_slope) / mountain.max_snow_slope + 0.14 * patches
+    patches = sample_fractal_noise(rng, *(points * (4, 4, 9)).T)
+    steepness = np.hypot(x_slope, y_slope) / mountain.max_snow_slope + 0.1 * patches - 0.09 * crags[:, 2]
     above_snow_km = points[:, 2] - mountain.snow_line_km + 0.07 * patches - 0.5 * (steepness - 0.6)
     albedo = blend_layer(FOREST_ALBEDO, ROCK_ALBEDO, smoothstep(-0.8, -0.2, above_snow_km))
     albedo *= np.exp(0.2 * patches)[:, None]
     albedo = blend_layer(
-        albedo, SNOW_ALBEDO, smoothstep(0, 0.08, above_snow_km) * smoothstep(1.1, 0.9, steepness)
+        albedo, SNOW_ALBEDO, smoothstep(0, 0.08, above_snow_km) * smoothstep(1.15, 0.85, steepness)
     )
+    normals += 0.2 * crags * smoothstep(0.3, 1.1, steepness)[:, None]
     direct = np.maximum(normals @ view.sun_direction, 0) * sun_visibility
     light = direct[:, None] * view.lighting.sunlight + (0.65 + 0.45 * normals[:, 2:]) * view.lighting.skylight
 

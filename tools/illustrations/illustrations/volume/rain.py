@@ -7,6 +7,8 @@ from illustrations.arrays import FloatArray, blend_layer, blur_image, evaluate_g
 from illustrations.view import View
 from illustrations.volume.fields import sample_fractal_noise
 
+LIGHTNING_COLOR = np.array([1.0, 0.92, 1.1])
+
 
 def draw_rain(
     image: FloatArray,
@@ -43,4 +45,4 @@ def draw_lightning(
         columns, rows = view.project_points(points)
         channel[rows.astype(int), columns.astype(int)] = brightness
     glow = 1.5 * blur_image(channel, 0.6) + 4 * blur_image(channel, 9 * view.pixel_scale)
-    return image + view.pixel_scale * glow[..., None] * np.array([1.0, 0.92, 1.1])
+    return np.asarray(image + view.pixel_scale * glow[..., None] * LIGHTNING_COLOR)

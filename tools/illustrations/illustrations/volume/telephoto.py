@@ -1,7 +1,8 @@
-"""Sky colours for narrow views, which would otherwise hold only the pale band near the horizon."""
+"""Adjustments for narrow views, which magnify the pale band of sky and the trees near the horizon."""
 
 from dataclasses import replace
 
+from illustrations.land import Landscape, Terrain
 from illustrations.lighting import Lighting
 
 
@@ -12,3 +13,8 @@ def compress_sky(lighting: Lighting, factor: float) -> Lighting:
         for gradient in (lighting.solar_gradient, lighting.antisolar_gradient)
     )
     return replace(lighting, solar_gradient=solar, antisolar_gradient=antisolar)
+
+
+def raise_observer(landscape: Landscape, height_km: float) -> Terrain:
+    """Return `landscape` as seen from `height_km`, which moves the nearest visible ground further away."""
+    return replace(landscape.value, observer_height_km=height_km)
