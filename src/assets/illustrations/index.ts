@@ -13,9 +13,7 @@ export interface Illustration {
 
 export const signInImage: ImageSourcePropType = signInSource;
 
-const illustrations = new Map<string, Illustration>(
-  Object.entries(illustrationsByTypeId),
-);
+const illustrations = new Map<string, Illustration>(Object.entries(illustrationsByTypeId));
 
 // The server can list a type that is newer than this build; an empty sky cannot be mistaken for it.
 const FALLBACK_ILLUSTRATION: Illustration = {

@@ -32,7 +32,8 @@ def render_water(image: FloatArray, view: View, terrain: Terrain, rng: np.random
         source_rows = 2.0 * shore_row - rows - first_row - 2.0 * slope / view.pixel_angle_rad
         coordinates = np.array([np.minimum(source_rows, view.horizon_row - 2.0), columns + 2.0 * waves])
         mirrored = [
-            ndimage.map_coordinates(image[..., c], coordinates, order=1, mode="nearest") for c in range(3)
+            ndimage.map_coordinates(image[..., channel], coordinates, order=1, mode="nearest")
+            for channel in range(3)
         ]
         fresnel = 0.02 + 0.8 * (1.0 - np.minimum(depression + 1.5 * slope, 1.0)) ** 5
         reflection += np.dstack(mirrored) * fresnel[..., None] / FACET_SAMPLE_COUNT

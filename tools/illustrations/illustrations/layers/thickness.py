@@ -36,8 +36,8 @@ def create_cells(rng: np.random.Generator, cell_count: int, warp: float = 0.22) 
 
 def create_holes(rng: np.random.Generator, cell_count: int) -> FloatArray:
     """A net of cloud around round holes."""
-    v, u = _create_warped_grid(rng, cell_count, 0.13)
-    distance = create_worley_distance(rng, MAP_SHAPE, cell_count, jitter=0.85)
+    v, u = _create_warped_grid(rng, cell_count, 0.07)
+    distance = create_worley_distance(rng, MAP_SHAPE, cell_count, jitter=0.75)
     return _normalize_pattern(sample_texture(np.minimum(distance, 0.62) ** 1.5, u, v))
 
 

@@ -28,7 +28,7 @@ class Crystal(NamedTuple):
 
 
 @njit(cache=True, fastmath=True)
-def _dot(first: Vector, second: Vector) -> float:
+def _compute_dot(first: Vector, second: Vector) -> float:
     return first[0] * second[0] + first[1] * second[1] + first[2] * second[2]
 
 
@@ -76,8 +76,8 @@ def _intersect_prism(origin: Vector, ray: Vector, half_length: float) -> tuple[f
     entry_distance, entry_face, exit_distance, exit_face = -1e9, 0, 1e9, 0
     for face in range(8):
         normal = _get_normal(face)
-        cosine = _dot(ray, normal)
-        distance = ((1.0 if face < 6 else half_length) - _dot(origin, normal)) / (cosine + 1e-12)
+        cosine = _compute_dot(ray, normal)
+        distance = ((1.0 if face < 6 else half_length) - _compute_dot(origin, normal)) / (cosine + 1e-12)
         if cosine < 0.0 and distance > entry_distance:
             entry_distance, entry_face = distance, face
         elif cosine > 0.0 and distance < exit_distance:
@@ -88,8 +88,8 @@ def _intersect_prism(origin: Vector, ray: Vector, half_length: float) -> tuple[f
 @njit(cache=True, fastmath=True)
 def _split_ray(ray: Vector, normal: Vector, index_ratio: float) -> tuple[float, Vector, Vector]:
     """Return Fresnel reflectance and the reflected and refracted rays. `index_ratio` is old over new."""
-    cosine = abs(_dot(ray, normal))
-    side = math.copysign(1.0, _dot(ray, normal))
+    cosine = abs(_compute_dot(ray, normal))
+    side = math.copysign(1.0, _compute_dot(ray, normal))
     reflected = _add_scaled(ray, 1.0, normal, -2.0 * side * cosine)
     discriminant = 1.0 - index_ratio**2 * (1.0 - cosine**2)
     if discriminant <= 0.0:
@@ -132,8 +132,12 @@ def trace_crystals(
         axes = _sample_axes(crystal, rng)
         radius, angle = bounding_radius * math.sqrt(rng.random()), rng.uniform(0.0, math.tau)
         start = _add_scaled((1.0, 0.0, 0.0), radius * math.cos(angle), upward, radius * math.sin(angle))
-        position = (_dot(start, axes[0]), _dot(start, axes[1]), _dot(start, axes[2]))
-        incident = (_dot(sunlight, axes[0]), _dot(sunlight, axes[1]), _dot(sunlight, axes[2]))
+        position = (_compute_dot(start, axes[0]), _compute_dot(start, axes[1]), _compute_dot(start, axes[2]))
+        incident = (
+            _compute_dot(sunlight, axes[0]),
+            _compute_dot(sunlight, axes[1]),
+            _compute_dot(sunlight, axes[2]),
+        )
         distance, face, exit_distance, _ = _intersect_prism(position, incident, crystal.half_length)
         if distance > exit_distance:
             continue
@@ -148,7 +152,7 @@ def trace_crystals(
             position = _add_scaled(position, 1.0, ray, distance)
             reflectance, ray, refracted = _split_ray(ray, _get_normal(face), refractive_index)
             # Light that leaves undeviated belongs to the sun's disc, which is drawn separately.
-            if reflectance < 1.0 and _dot(refracted, incident) < 0.99999:
+            if reflectance < 1.0 and _compute_dot(refracted, incident) < 0.99999:
                 _record_ray(sky_map, axes, refracted, weight * (1.0 - reflectance), color)
             weight *= reflectance
             if weight < 0.01:

@@ -54,7 +54,10 @@ def render_arcs(view: View, crystal: Crystal, rng: np.random.Generator) -> Float
     coordinates = np.array([view.elevation_deg + 90.0, azimuth_deg]) / MAP_STEP_DEG - 0.5
     sky_map = blur_image(sky_map, 0.7)
     arcs = np.dstack(
-        [ndimage.map_coordinates(sky_map[..., c], coordinates, order=1, mode="nearest") for c in range(3)]
+        [
+            ndimage.map_coordinates(sky_map[..., channel], coordinates, order=1, mode="nearest")
+            for channel in range(3)
+        ]
     )
     sigma_px = np.radians(SUN_BLUR_SIGMA_DEG) / view.pixel_angle_rad
     sharp, smooth = blur_image(arcs, sigma_px), blur_image(arcs, 2.5 * sigma_px)

@@ -49,11 +49,11 @@ def render_sundog(context: SceneContext) -> FloatArray:
         horizon_fraction=0.1,
     )
     sundogs = (
-        render_arcs(view, create_plates(2.8), rng) * smoothstep(6.0, 20.0, view.sun_angle_deg)[..., None]
+        render_arcs(view, create_plates(3.3), rng) * smoothstep(6.0, 20.0, view.sun_angle_deg)[..., None]
     )
-    halos = 2.2 * scale_saturation(sundogs, 1.9) / view.lighting.sunlight + 0.05 * render_ring(view, rng)
+    halos = 3.4 * scale_saturation(sundogs, 1.9) / view.lighting.sunlight + 0.05 * render_ring(view, rng)
     return draw_landscape(
-        _render_halo_sky(view, halos, create_veil(view, rng, 0.3)), view, Landscape.SNOW, rng
+        0.7 * _render_halo_sky(view, halos, create_veil(view, rng, 0.45)), view, Landscape.SNOW, rng
     )
 
 
@@ -104,7 +104,7 @@ def render_parhelic_circle(context: SceneContext) -> FloatArray:
         field_of_view_deg=100,
         sun_azimuth_deg=-19,
         sun_elevation_deg=30,
-        horizon_fraction=0.06,
+        horizon_fraction=0.035,
     )
     arcs = render_arcs(view, create_plates(0.3, 0.7), rng)
     circle = evaluate_gaussian(view.elevation_deg - view.sun_elevation_deg, 4.0)[..., None]
@@ -123,7 +123,7 @@ def render_sun_pillar(context: SceneContext) -> FloatArray:
         lighting=lighting.SUNSET,
         field_of_view_deg=36,
         sun_azimuth_deg=0,
-        sun_elevation_deg=1.0,
+        sun_elevation_deg=1.5,
         horizon_fraction=0.16,
     )
     streaks = sample_plane_noise(view, rng, 0.9, 5.0, 84.0)

@@ -89,14 +89,15 @@ def render_nimbostratus(context: SceneContext) -> FloatArray:
 def render_cirrostratus(context: SceneContext) -> FloatArray:
     """A milky veil that advances over blue sky, with a sharp sun and a faint halo."""
     rng = context.rng
+    light = replace(lighting.MORNING, sunlight=lighting.NOON.sunlight)
     view = context.create_view(
-        lighting=lighting.MORNING, field_of_view_deg=76, sun_azimuth_deg=-20, sun_elevation_deg=29
+        lighting=light, field_of_view_deg=76, sun_azimuth_deg=-20, sun_elevation_deg=29
     )
     x, y = view.screen_position
-    veil = create_veil(view, rng, 0.4, 50.0)
+    veil = create_veil(view, rng, 0.3, 50.0)
     cover = 0.12 + smoothstep(0.75, 0.1, x + 0.8 * y - 0.12 * np.log(veil))
-    image = draw_ice_cloud(0.8 * render_sky(view), view, 0.75 * cover * veil, 0.58)
-    image += 0.11 * render_ring(view, rng) * (cover * veil)[..., None] + render_sun(view, 1.1, 1.3)
+    image = draw_ice_cloud(0.8 * render_sky(view), view, 0.95 * cover * veil, 0.62)
+    image += 0.13 * render_ring(view, rng) * (cover * veil)[..., None] + render_sun(view, 1.1, 1.3)
     return draw_landscape(image, view, Landscape.SEA, rng)
 
 
@@ -107,8 +108,8 @@ def render_fog(context: SceneContext) -> FloatArray:
         lighting=lighting.GOLDEN,
         field_of_view_deg=38,
         sun_azimuth_deg=-9,
-        sun_elevation_deg=6,
-        horizon_fraction=0.6,
+        sun_elevation_deg=7,
+        horizon_fraction=0.5,
     )
     x, y = view.screen_position
     colors = {
@@ -117,7 +118,7 @@ def render_fog(context: SceneContext) -> FloatArray:
         -2.0: "#e2d6c8",
         1.5: "#ead9c2",
         6.0: "#d5d2cc",
-        12.0: "#aebdcc",
+        15.0: "#a3b8cc",
     }
     image = sample_gradient(view.elevation_deg, colors)
     billows = sample_noise(rng, 2.0 * x, 10.0 * y, 2.1) * smoothstep(1.0, -5.0, view.elevation_deg)
@@ -131,16 +132,16 @@ def render_fog(context: SceneContext) -> FloatArray:
 def render_pannus(context: SceneContext) -> FloatArray:
     """Dark, ragged shreds under a paler rain cloud."""
     rng = context.rng
-    light = replace(lighting.OVERCAST, sunlight=np.full(3, 0.09), skylight=np.array([0.05, 0.062, 0.085]))
+    light = replace(lighting.OVERCAST, sunlight=np.full(3, 0.05), skylight=np.array([0.045, 0.058, 0.085]))
     view = context.create_view(lighting=light, field_of_view_deg=52, sun_azimuth_deg=60, sun_elevation_deg=50)
     image = sample_gradient(
-        view.elevation_deg, {0.0: "#c4c1b6", 8.0: "#a9adb0", 22.0: "#8f97a1", 40.0: "#77808e"}
+        view.elevation_deg, {0.0: "#c4c1b6", 8.0: "#a9adb0", 22.0: "#99a2ad", 40.0: "#828c9b"}
     )
     image *= np.exp(0.13 * sample_plane_noise(view, rng, 1.1, 1.5, 80.0, 2.1))[..., None]
-    thickness = -0.12 + 0.45 * create_patches(rng, 11, 1.9)
+    thickness = -0.17 + 0.48 * create_patches(rng, 12, 1.75)
     slab = Slab(
-        thickness, 7.0, 0.45, 0.11, 4.5, 0.08, detail_amplitude=0.26, edge_softness=1.0, visibility_km=5.5
+        thickness, 7.0, 0.45, 0.06, 4.5, 0.1, detail_amplitude=0.3, edge_softness=0.9, visibility_km=5.5
     )
     return draw_landscape(
-        draw_slab(image, view, slab, rng), view, Landscape.FOREST, rng, Weather(visibility_km=12.0)
+        draw_slab(image, view, slab, rng), view, Landscape.HILLS, rng, Weather(visibility_km=14.0)
     )

@@ -46,11 +46,13 @@ def render_crepuscular_rays(context: SceneContext) -> FloatArray:
         view.elevation_deg, {0.0: "#9c8570", 6.0: "#6f6f78", 16.0: "#667488", 30.0: "#7c9ab9"}
     )
     image += render_sun(view, 2.0, 1.0)
-    bank = smoothstep(9.0, 19.0, view.elevation_deg + 1.5 * sample_noise(rng, 3.0 * x, 3.0 * y))
+    bank = smoothstep(7.0, 19.0, view.elevation_deg + 1.5 * sample_noise(rng, 3.0 * x, 3.0 * y))
     thickness = 0.19 * create_cells(rng, 26) + 0.08 * create_cells(rng, 80) + 0.15 * create_patches(rng, 8)
-    slab = Slab(thickness, 15.0, 1.6, 0.28, 17.0, 0.2, detail_amplitude=0.11, brightness=0.5)
+    slab = Slab(
+        thickness, 15.0, 1.6, 0.28, 17.0, 0.2, detail_amplitude=0.11, edge_softness=0.9, brightness=0.5
+    )
     image = draw_slab(
-        image, view, slab, rng, 1.15 * bank - 0.72 - 0.5 * evaluate_gaussian(view.sun_angle_deg, 2.5)
+        image, view, slab, rng, 1.65 * bank - 1.15 - 0.5 * evaluate_gaussian(view.sun_angle_deg, 2.5)
     )
     below_sun = smoothstep(1.0, -7.0, view.elevation_deg - view.sun_elevation_deg)
     strength = (0.08 + below_sun) * np.exp(-view.sun_angle_deg / 14.0)
