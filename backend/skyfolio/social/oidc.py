@@ -34,7 +34,8 @@ class ProviderIdentity(BaseModel):
 def translate_provider_errors() -> Iterator[None]:
     try:
         yield
-    except (AuthlibBaseError, RequestException) as error:
+    # Authlib raises ValueError for a response that is not JSON.
+    except (AuthlibBaseError, RequestException, ValueError) as error:
         raise ProviderError(f"{type(error).__name__}: {error}") from error
 
 
