@@ -14,7 +14,7 @@ test('feed states', async ({ page, app, backend, device, network, captureScreen 
 
   await releaseRequests();
   await page.getByRole('radio', { name: 'Waiting longest' }).click();
-  await expect(page.getByRole('button', { name: /^Is this/ }).first()).toBeVisible();
+  await expect(page.getByRole('button', { name: /Judge$/ }).first()).toBeVisible();
   await captureScreen('community', { isMainScreen: true });
 
   await device.setState({ isAirplaneMode: true });
@@ -64,7 +64,7 @@ test('judge states', async ({ page, app, backend, network, captureScreen }) => {
   const items = (await backend.fetchFeedItems(account)).filter(({ id }) => id === spotting.id);
   await network.stubResponse('GET /feed', { ...EMPTY_PAGE, items });
   await app.launch({ account, url: 'skyfolio://community' });
-  await page.getByRole('button', { name: /^Is this/ }).click();
+  await page.getByRole('button', { name: /^Are these/ }).click();
   await expect(page.getByText('Look for')).toBeVisible();
   await captureScreen('judge-longest', { isMainScreen: true });
 

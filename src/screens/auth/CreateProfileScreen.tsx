@@ -43,7 +43,7 @@ export function CreateProfileScreen() {
           Welcome, spotter
         </Text>
         <Text color="textSecondary">
-          Your name appears beside your spottings. Your e-mail address never does.
+          Other spotters will see your name, but never your e-mail address.
         </Text>
         <FormProvider {...form}>
           <ProfileFields />

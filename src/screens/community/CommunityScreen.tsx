@@ -75,7 +75,7 @@ function SignedInCommunity({ profile }: { profile: Profile }) {
       {profile.awaitingTypeIds.length > 0 && (
         <NotificationOffer
           setting="isOutcomeNotificationEnabled"
-          message="Hear when your own spottings are judged."
+          message="Hear when your skies are judged."
           style={styles.offer}
         />
       )}

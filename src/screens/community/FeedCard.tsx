@@ -10,6 +10,7 @@ import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { FeedItem } from '@/services/api/types';
 import { radius, spacing } from '@/theme';
 import { formatByline } from './formatByline';
+import { formatQuestion } from './typePhrases';
 
 interface FeedCardProps {
   item: FeedItem;
@@ -17,7 +18,7 @@ interface FeedCardProps {
 }
 
 export const FeedCard = memo(function FeedCardContent({ item, onPress }: FeedCardProps) {
-  const question = `Is this ${useFormationType(item.typeId).name}?`;
+  const question = formatQuestion(useFormationType(item.typeId));
   const byline = formatByline(item);
   const isLargeText = useIsLargeText();
   return (

@@ -8,14 +8,14 @@ export function createOwnerNotification(outcome: Outcome, typeName: string): Loc
   if (outcome.state === 'disputed') {
     return {
       ...link,
-      title: `Your ${typeName} was disputed`,
+      title: `Disputed: ${typeName}`,
       body: 'See what other spotters thought it was.',
     };
   }
   const stars = formatCount(outcome.starsAwarded, 'star');
   return {
     ...link,
-    title: `Your ${typeName} was confirmed`,
+    title: `Confirmed: ${typeName}`,
     body: outcome.isFirstOfType
       ? `A new type for your collection, and ${stars}.`
       : `You earned ${stars}.`,

@@ -24,7 +24,7 @@ describe('an outcome for the owner', () => {
 
     await screen.findByText('New in your collection');
     expect(services.notifications.shown).toMatchObject([
-      { title: 'Your Cumulus was confirmed', url: `skyfolio://spottings/${spotting.id}` },
+      { title: 'Confirmed: Cumulus', url: `skyfolio://spottings/${spotting.id}` },
     ]);
   });
 

@@ -8,6 +8,7 @@ import { SimilarTypes } from '@/screens/guide/SimilarTypes';
 import type { FeedItem, FormationType } from '@/services/api/types';
 import { spacing } from '@/theme';
 import { formatByline } from '../formatByline';
+import { formatQuestion, getTypePhrase } from '../typePhrases';
 import { PhotoComparison } from './PhotoComparison';
 
 interface JudgeEvidenceProps {
@@ -21,7 +22,7 @@ export function JudgeEvidence({ item, type }: JudgeEvidenceProps) {
     <ScreenScrollView>
       <View>
         <Text role="heading" aria-live="polite" variant="serifMedium">
-          Is this {type.name}?
+          {formatQuestion(type)}
         </Text>
         <Text variant="caption" color="textSecondary">
           {formatByline(item)}
@@ -38,7 +39,7 @@ export function JudgeEvidence({ item, type }: JudgeEvidenceProps) {
       <Banner
         tone="accent"
         icon={Lightbulb}
-        message={`Agree if you can see ${type.name}, even when another name also fits.`}
+        message={`Agree if you can see ${getTypePhrase(type)}, even when another name also fits.`}
       />
       <SimilarTypes type={type} />
     </ScreenScrollView>

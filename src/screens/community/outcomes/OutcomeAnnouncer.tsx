@@ -25,7 +25,7 @@ export function OutcomeAnnouncer() {
       return;
     }
     for (const outcome of ownOutcomes.slice(0, MAX_NOTIFICATIONS_PER_BATCH)) {
-      const typeName = types.find(({ id }) => id === outcome.typeId)?.name ?? 'spotting';
+      const typeName = types.find(({ id }) => id === outcome.typeId)?.name ?? 'your spotting';
       await notifications.showOutcome(createOwnerNotification(outcome, typeName));
     }
   }
