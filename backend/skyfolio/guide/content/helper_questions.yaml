@@ -15,7 +15,7 @@
            uncinus, fibratus, volutus, undulatus, radiatus, lacunosus, duplicatus, incus, mamma,
            virga, arcus, tuba, asperitas, fluctus, cavum, murus, pileus, velum, pannus, contrail,
            distrail, fog, cap-cloud, banner-cloud, flammagenitus, horseshoe-vortex, nacreous,
-           noctilucent, iridescence]
+           noctilucent, iridescence, circumhorizon-arc, sundog]
     - label: An optical effect
       description: A bow, ring, beam or glow
       image_type_id: rainbow
@@ -43,7 +43,7 @@
       next_filter:
         type_ids:
           [circumzenithal-arc, circumhorizon-arc, parhelic-circle, iridescence, sundog,
-           crepuscular-rays]
+           crepuscular-rays, nacreous]
     - label: Opposite it
       description: The sun is behind you
       image_type_id: rainbow
@@ -60,15 +60,15 @@
       next_filter:
         type_ids:
           [belt-of-venus, crepuscular-rays, sun-pillar, anticrepuscular-rays, corona,
-           22-degree-halo, noctilucent, nacreous, iridescence]
+           22-degree-halo, noctilucent, nacreous, iridescence, sundog, rainbow]
 
 - id: level
   step: 2
   prompt: How high is it?
-  hint: Hold out your arm and measure one lump of cloud, well above the horizon. For a smooth sheet, see what it does to the sun.
+  hint: Hold out your arm and measure one lump of cloud, well above the horizon. For a smooth sheet, notice how much it dims the sun, without staring.
   options:
     - label: Low
-      description: Lumps bigger than a fist, or a sheet near the hills
+      description: Lumps over three fingers wide, or a sheet near the hills
       image_type_id: stratocumulus
       next_filter:
         type_ids:
@@ -77,7 +77,7 @@
            pileus, velum, cap-cloud, incus, asperitas, volutus, murus, tuba, fluctus, banner-cloud,
            flammagenitus, horseshoe-vortex, lacunosus, cavum, distrail, rainbow, crepuscular-rays,
            belt-of-venus, sun-pillar, anticrepuscular-rays, fogbow, glory, subsun,
-           circumhorizon-arc]
+           circumhorizon-arc, altostratus, iridescence, noctilucent]
     - label: Middle
       description: Lumps one to three fingers wide, or a blurred sun
       image_type_id: altocumulus
@@ -87,7 +87,7 @@
            lenticularis, castellanus, floccus, duplicatus, congestus, cumulonimbus, mamma, pileus,
            velum, cap-cloud, distrail, incus, cavum, asperitas, lacunosus, fluctus, volutus,
            banner-cloud, flammagenitus, horseshoe-vortex, corona, iridescence, rainbow,
-           crepuscular-rays, anticrepuscular-rays, sun-pillar, glory]
+           crepuscular-rays, anticrepuscular-rays, sun-pillar, glory, cumulus, cirrostratus]
     - label: High
       description: Tiny grains, fine wisps or a milky veil
       image_type_id: cirrus
@@ -115,12 +115,14 @@
       next_filter:
         type_ids:
           [rainbow, circumzenithal-arc, upper-tangent-arc, 22-degree-halo, fogbow,
-           circumhorizon-arc]
+           circumhorizon-arc, parhelic-circle, belt-of-venus]
     - label: A patch
       description: A bright spot, or a glowing cloud
       image_type_id: sundog
       next_filter:
-        type_ids: [sundog, iridescence, subsun, circumhorizon-arc, nacreous, noctilucent]
+        type_ids:
+          [sundog, iridescence, corona, subsun, circumhorizon-arc, circumzenithal-arc,
+           upper-tangent-arc, nacreous, noctilucent]
     - label: Beams
       description: A fan of rays or a single column
       image_type_id: crepuscular-rays
@@ -142,7 +144,7 @@
       next_filter:
         type_ids:
           [cumulus, altocumulus, stratocumulus, congestus, cumulonimbus, cirrocumulus, castellanus,
-           floccus, incus, pileus, velum, mamma, pannus, radiatus, flammagenitus]
+           floccus, incus, pileus, velum, mamma, pannus, radiatus, undulatus, flammagenitus]
     - label: Layer
       description: A sheet or veil
       image_type_id: altostratus
@@ -178,12 +180,12 @@
       description: With clear sky between them
       image_type_id: cumulus
       next_filter:
-        type_ids: [cumulus, congestus, altocumulus, floccus, radiatus]
+        type_ids: [cumulus, altocumulus, congestus, floccus, radiatus]
     - label: Packed together
       description: Many clumps in a sheet or in rows
       image_type_id: altocumulus
       next_filter:
-        type_ids: [stratocumulus, altocumulus, cirrocumulus, radiatus, mamma]
+        type_ids: [stratocumulus, altocumulus, cirrocumulus, undulatus, radiatus, mamma]
     - label: Towering
       description: Taller than they are wide
       image_type_id: congestus
@@ -218,7 +220,7 @@
       description: A veil that light shines through
       image_type_id: cirrostratus
       next_filter:
-        type_ids: [cirrostratus, altostratus, fibratus, fog, velum]
+        type_ids: [cirrostratus, stratus, altostratus, fibratus, fog, velum]
     - label: Lumpy
       description: Clumps, grains or pouches
       image_type_id: stratocumulus
@@ -228,7 +230,7 @@
       description: Ripples, rows or swells
       image_type_id: undulatus
       next_filter:
-        type_ids: [undulatus, radiatus, asperitas, stratocumulus, fibratus]
+        type_ids: [undulatus, radiatus, altocumulus, stratocumulus, cirrocumulus, asperitas]
     - label: Holed
       description: With gaps cut out of it
       image_type_id: lacunosus
@@ -263,7 +265,7 @@
       description: Scraps, plumes or curls
       image_type_id: pannus
       next_filter:
-        type_ids: [pannus, floccus, banner-cloud, fluctus, horseshoe-vortex]
+        type_ids: [pannus, uncinus, floccus, banner-cloud, fluctus, horseshoe-vortex]
     - label: Glowing at twilight
       description: Bright in a darkening sky
       image_type_id: noctilucent
