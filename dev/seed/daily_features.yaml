@@ -2,8 +2,8 @@
 - type_id: lenticularis
   photographer_name: Tomás Rivera
   caption: >-
-    **Lenticularis** forms at the crest of a wave that a mountain sets up in the wind. Air streams in
-    at one edge and evaporates at the other, so the cloud seems to stand still in a gale.
+    **Lenticularis** forms at the crest of a wave that a mountain sets up in the wind. Droplets form
+    at one edge and evaporate at the other, so the cloud seems to stand still in a gale.
   quote_text: "I am the daughter of Earth and Water,\nAnd the nursling of the Sky"
   quote_source: Percy Bysshe Shelley, The Cloud
   art_title: Wave Clouds at Evening
@@ -19,7 +19,7 @@
   photographer_name: Elin Pryce
   caption: >-
     A **rainbow** is centred on the shadow of your own head. Sunlight bends on entering each raindrop,
-    reflects once inside and leaves at about 42 degrees, with red on the outside.
+    reflects once inside and comes back about 42 degrees from that shadow, with red on the outside.
   quote_text: "My heart leaps up when I behold\nA rainbow in the sky"
   quote_source: William Wordsworth, My Heart Leaps Up
   art_title: After the Shower
@@ -66,7 +66,7 @@
 - type_id: mamma
   photographer_name: Isla Murray
   caption: >-
-    **Mamma** are pouches of cold, sinking air, most often seen under a storm’s anvil. A low sun lights
+    **Mamma** are pouches of sinking cloud, most often seen under a storm’s anvil. A low sun lights
     them from the side and shows their shape best.
   quote_text: Do you see yonder cloud that’s almost in shape of a camel?
   quote_source: William Shakespeare, Hamlet
