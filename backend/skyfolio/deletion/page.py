@@ -34,8 +34,9 @@ def send_deletion_code() -> tuple[Response, int]:
     form = EmailForm()
     if not form.validate():
         return render_page("deletion_email", form=form), 400
-    enforce_code_rate_limits(form.email.data)
-    send_code(form.email.data, CodePurpose.DELETION)
+    email = form.data["email"]
+    enforce_code_rate_limits(email)
+    send_code(email, CodePurpose.DELETION)
     return render_code_page(ConfirmationForm()), 200
 
 
@@ -45,11 +46,11 @@ def confirm_deletion() -> tuple[Response, int]:
     if not form.validate():
         return render_code_page(form), 400
     try:
-        had_account = request_deletion_with_code(form.email.data, form.code.data)
+        had_account = request_deletion_with_code(form.data["email"], form.data["code"])
     except ApiError as error:
         if error.code != ErrorCode.INVALID_CODE:
             raise
-        form.code.errors.append("Code not valid")
+        form.code.errors = ["Code not valid"]
         return render_code_page(form), 400
     template_name = "deletion_complete" if had_account else "deletion_no_account"
     return render_page(template_name, email=form.email.data), 200

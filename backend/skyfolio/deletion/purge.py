@@ -8,7 +8,7 @@ from skyfolio.admin.models import AuditLogEntry
 from skyfolio.core.database import db
 from skyfolio.exports.models import DataExport
 from skyfolio.exports.service import delete_exports
-from skyfolio.media.service import delete_released_media_files, release_media_files
+from skyfolio.media.service import delete_due_media_files, release_media_files
 from skyfolio.moderation.models import ContentReport
 from skyfolio.profiles.models import Profile
 from skyfolio.spottings.models import Spotting
@@ -25,14 +25,14 @@ def purge_profile(profile_id: uuid.UUID) -> None:
     # These repeat the deletion request's steps, for calls that were in flight when it committed.
     withdraw_undecided_votes(profile_id)
     unpublish_reused_photos(Spotting.user_id == profile_id)
-    media_keys = delete_exports(DataExport.profile_id == profile_id)
+    delete_exports(DataExport.profile_id == profile_id)
 
     anonymize_audit_log(profile_id)
     restore_reported_spottings(profile_id)
-    media_keys += delete_spottings(profile_id)
+    delete_spottings(profile_id)
     db.session.execute(delete(Profile).filter_by(id=profile_id))
     db.session.commit()
-    delete_released_media_files(media_keys)
+    delete_due_media_files()
 
 
 def anonymize_audit_log(profile_id: uuid.UUID) -> None:
@@ -62,9 +62,6 @@ def restore_reported_spottings(reporter_id: uuid.UUID) -> None:
     )
 
 
-def delete_spottings(owner_id: uuid.UUID) -> list[str]:
-    """Return the released media keys."""
+def delete_spottings(owner_id: uuid.UUID) -> None:
     spottings = db.session.scalars(delete(Spotting).filter_by(user_id=owner_id).returning(Spotting))
-    media_keys = [key for spotting in spottings for key in spotting.media_keys]
-    release_media_files(media_keys)
-    return media_keys
+    release_media_files([key for spotting in spottings for key in spotting.media_keys])

@@ -9,7 +9,6 @@ from skyfolio.core.database import Base, db
 from skyfolio.core.errors import ApiError
 from skyfolio.deletion.service import request_deletion
 from skyfolio.deletion.tasks import purge_deleted_profile, purge_deleted_profiles
-from skyfolio.media.service import delete_due_media_files
 from skyfolio.moderation.rulings import ban_profile
 from skyfolio.profiles.models import Profile
 from skyfolio.votes.models import Vote
@@ -98,7 +97,6 @@ def test_purge_leaves_no_row_or_file_of_user(create_client, outbox):
     assert find_tables_containing(values) == Base.metadata.tables.keys() - TABLES_WITHOUT_USER_DATA
 
     delete_and_purge(profile)
-    delete_due_media_files()
 
     assert find_tables_containing(values) == set()
     assert list_media_keys() == other_spotting.media_keys
