@@ -14,6 +14,10 @@ input {
   font: inherit;
 }
 
+input:focus-visible {
+  outline-offset: -1px;
+}
+
 input.code {
   font-size: 1.5rem;
   font-weight: 600;

@@ -168,11 +168,6 @@ td {
   color: var(--warning);
 }
 
-.banner.danger {
-  background: var(--danger-muted);
-  color: var(--danger);
-}
-
 .checklist {
   padding-left: 40px;
   list-style: '✓  ';

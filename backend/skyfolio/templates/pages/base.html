@@ -25,9 +25,9 @@
       <nav aria-label="Skyfolio pages">
         {% for path, label in [
           ("/support", "Support"),
-          ("/rules", "Community rules"),
+          ("/rules", "Rules"),
           ("/privacy", "Privacy"),
-          ("/delete-account", "Delete your account"),
+          ("/delete-account", "Delete account"),
         ] %}
         <a href="{{ path }}" {% if request.path == path %}aria-current="page"{% endif %}>{{ label }}</a>
         {% endfor %}

@@ -7,7 +7,7 @@
   {{ render_csrf_field(form) }}
   {{ form.email(type="hidden") }}
   {{ render_field(form.code, class="code", inputmode="numeric", autocomplete="one-time-code") }}
-  <p class="banner danger">This deletes your profile, spottings, photos and stars. It can’t be undone.</p>
+  <p class="banner warning">This deletes your profile, spottings, photos and stars. It can’t be undone.</p>
   <button class="button danger">Delete my account</button>
   <button class="button secondary" formaction="{{ url_for('.send_deletion_code') }}" formnovalidate>Send a new code</button>
 </form>
