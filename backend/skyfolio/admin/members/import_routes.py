@@ -6,7 +6,7 @@ from apiflask import APIBlueprint
 from flask import flash, redirect, render_template, request, url_for
 from flask.typing import ResponseReturnValue
 from sqlalchemy import delete
-from wtforms import Field, RadioField, ValidationError
+from wtforms import Field, RadioField, SelectChoice, ValidationError
 
 from skyfolio.admin.audit import AuditAction, record_change
 from skyfolio.admin.forms import ConsoleForm, create_file_field, render_form_page
@@ -36,9 +36,9 @@ class UploadForm(ConsoleForm):
     date_order = RadioField(
         "Date order",
         choices=[
-            (DETECTED_ORDER, "Work it out from the file"),
-            (DateOrder.DAY_FIRST.value, "Day first: 01/02/2030 is 1 February"),
-            (DateOrder.MONTH_FIRST.value, "Month first: 01/02/2030 is 2 January"),
+            SelectChoice(DETECTED_ORDER, "Work it out from the file"),
+            SelectChoice(DateOrder.DAY_FIRST.value, "Day first: 01/02/2030 is 1 February"),
+            SelectChoice(DateOrder.MONTH_FIRST.value, "Month first: 01/02/2030 is 2 January"),
         ],
         default=DETECTED_ORDER,
     )

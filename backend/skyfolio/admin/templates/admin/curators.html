@@ -5,7 +5,7 @@
   <div class="columns with-aside">
     <div class="stack">
       <ul class="card flush rows">
-        {% for curator, in page.rows %}
+        {% for (curator,) in page.rows %}
           <li class="row">
             <span class="symbol avatar accent" aria-hidden="true">{{ curator.email[:2] | upper }}</span>
             <span class="row-text">

@@ -4,7 +4,7 @@
   <div class="card flush">
     {% if page.rows %}
       <ul class="rows">
-        {% for feature, in page.rows %}
+        {% for (feature,) in page.rows %}
           <li class="row">
             {{ render_feature_link(feature) }}
             {{ forms.render_action(url_for("admin.editor.queue_feature", feature_id=feature.id), "Add to the queue", "list-ordered") }}

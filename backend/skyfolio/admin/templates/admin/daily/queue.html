@@ -4,7 +4,7 @@
   <div class="card flush">
     {% if page.rows %}
       <ol class="rows">
-        {% for feature, in page.rows %}
+        {% for (feature,) in page.rows %}
           {% set position = offset + loop.index %}
           <li class="row">
             <strong class="position">{{ position }}</strong>

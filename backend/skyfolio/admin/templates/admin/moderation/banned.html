@@ -2,7 +2,7 @@
 {% block tab %}
   {% if page.rows %}
     <ul class="rows">
-      {% for profile, in page.rows %}
+      {% for (profile,) in page.rows %}
         <li class="row">
           <span class="symbol danger">{{ render_icon("ban") }}</span>
           <span class="row-text">
