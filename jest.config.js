@@ -2,6 +2,7 @@
 const TRANSFORMED_PACKAGES = [
   '@gorhom',
   '@hono',
+  '@rapideditor',
   '@react-native',
   '@react-navigation',
   '@shopify/flash-list',

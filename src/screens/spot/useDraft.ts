@@ -39,6 +39,7 @@ export function useDraft({ photo, place, presetTypeId }: DraftOptions) {
   return {
     form,
     place,
+    isTimeAssumed: photo.isTimeAssumed && takenAt === photo.takenAt,
     identification,
     croppedPhoto,
     isCropping,

@@ -1,3 +1,6 @@
+// The borders are 700 kB. Metro's inline requires evaluate them at the first lookup.
+import { iso1A2Code } from '@rapideditor/country-coder';
+import { requestPermissionIfNeeded } from '@/services/permissions';
 import type { LocationService } from '@/services/types';
 import type { Coordinates } from '@/types/media';
 import { isCountryCode } from '@/utils/countries';
@@ -18,9 +21,7 @@ function roundCoordinate(degrees: number): number {
 }
 
 /** Rounds the position and looks up its country on the device. At sea there is no country. */
-export async function resolvePlace({ lat, lon }: Coordinates): Promise<Place> {
-  // The borders are 700 kB, so they load on first use.
-  const { iso1A2Code } = await import('@rapideditor/country-coder');
+export function resolvePlace({ lat, lon }: Coordinates): Place {
   // Some territories, such as the Canary Islands, have only a reserved code.
   const codes = [iso1A2Code([lon, lat], { level: 'territory' }), iso1A2Code([lon, lat])];
   return {
@@ -32,12 +33,10 @@ export async function resolvePlace({ lat, lon }: Coordinates): Promise<Place> {
 /** Gives UNKNOWN_PLACE when location is denied, switched off or has no fix in time. */
 export async function findCurrentPlace(location: LocationService): Promise<Place> {
   try {
-    const status = await location.getPermission();
-    const finalStatus = status === 'requestable' ? await location.requestPermission() : status;
-    if (finalStatus !== 'granted') {
+    if ((await requestPermissionIfNeeded(location)) !== 'granted') {
       return UNKNOWN_PLACE;
     }
-    return await resolvePlace(await location.getCoordinates(LOCATION_TIMEOUT_MS));
+    return resolvePlace(await location.getCoordinates(LOCATION_TIMEOUT_MS));
   } catch {
     return UNKNOWN_PLACE;
   }

@@ -6,15 +6,19 @@ import { resolvePlace, UNKNOWN_PLACE, type Place } from './place';
 import { normalizePhoto } from './preparePhoto';
 
 /** An uncropped, upright photo with what is known about when and where it was taken. */
-export type SourcePhoto = { image: JpegFile; takenAt: string } & (
-  { origin: 'camera' } | { origin: 'library'; place: Place }
-);
+export type SourcePhoto = {
+  image: JpegFile;
+  takenAt: string;
+  /** The photo records no time, so `takenAt` is the time at which it was picked. */
+  isTimeAssumed: boolean;
+} & ({ origin: 'camera' } | { origin: 'library'; place: Place });
 
 type PhotoServices = Pick<AppServices, 'fileStorage' | 'imageProcessor'>;
 
 export async function loadCameraPhoto(services: PhotoServices, uri: string): Promise<SourcePhoto> {
   const takenAt = toTakenAt(new Date());
-  return { origin: 'camera', image: await normalizePhoto(services.imageProcessor, uri), takenAt };
+  const image = await normalizePhoto(services.imageProcessor, uri);
+  return { origin: 'camera', image, takenAt, isTimeAssumed: false };
 }
 
 /** Uses the photo's own time and position, and never the phone's current position. */
@@ -28,6 +32,7 @@ export async function loadLibraryPhoto(services: PhotoServices, uri: string): Pr
     origin: 'library',
     image,
     takenAt: takenAt ?? toTakenAt(new Date()),
-    place: coordinates ? await resolvePlace(coordinates) : UNKNOWN_PLACE,
+    isTimeAssumed: takenAt === null,
+    place: coordinates ? resolvePlace(coordinates) : UNKNOWN_PLACE,
   };
 }

@@ -81,6 +81,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: spacing.md,
+    rowGap: spacing.xs,
+    marginBottom: spacing.xs,
   },
   title: { flexShrink: 1 },
   note: { marginTop: spacing.xs },

@@ -11,11 +11,11 @@ function describeVotes({ state, agreeCount, disagreeCount }: Spotting): string {
     return 'The community agrees with you.';
   }
   if (state === 'disputed') {
-    return 'Most voters saw something else. The photo stays in your collection.';
+    return 'Most voters disagreed. The photo stays in your collection.';
   }
   const remainingCount = REQUIRED_VOTE_COUNT - agreeCount - disagreeCount;
   return remainingCount > 0
-    ? `${formatCount(remainingCount, 'vote')} to go. Three who agree will confirm it.`
+    ? `${formatCount(remainingCount, 'vote')} to go. It takes three that agree to confirm it.`
     : 'All votes are in. The result is on its way.';
 }
 

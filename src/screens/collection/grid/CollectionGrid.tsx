@@ -85,6 +85,7 @@ export function CollectionGrid({ profile, selection }: CollectionGridProps) {
       ListFooterComponent={
         <GridFooter profile={profile} list={list} filter={filter} onFilterChange={setFilter} />
       }
+      ListFooterComponentStyle={styles.footer}
       refreshControl={<PullToRefresh onRefresh={list.refresh} />}
       onEndReachedThreshold={2}
       onEndReached={() => loadNextPage(list.query)}
@@ -93,5 +94,7 @@ export function CollectionGrid({ profile, selection }: CollectionGridProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg - CELL_PADDING, paddingBottom: spacing.lg },
+  content: { flexGrow: 1, paddingHorizontal: spacing.lg - CELL_PADDING, paddingBottom: spacing.lg },
+  // Centres an empty or error state in the remaining height.
+  footer: { flexGrow: 1 },
 });

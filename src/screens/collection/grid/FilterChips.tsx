@@ -5,9 +5,12 @@ import { Chip, ChipRow } from '@/components/Chip';
 import { TypePicker } from '@/components/guide/TypePicker';
 import { useGuide } from '@/hooks/useGuide';
 import type { PublishedState, SpottingFilter } from '@/services/api/spottings';
-import { STATE_BADGES } from '../stateBadges';
 
-const STATES: PublishedState[] = ['awaiting_votes', 'confirmed', 'disputed'];
+const STATE_OPTIONS: { state: PublishedState; label: string }[] = [
+  { state: 'awaiting_votes', label: 'Awaiting' },
+  { state: 'confirmed', label: 'Confirmed' },
+  { state: 'disputed', label: 'Disputed' },
+];
 
 export interface FilterProps {
   filter: SpottingFilter;
@@ -32,10 +35,10 @@ export function FilterChips({ filter, onFilterChange }: FilterProps) {
             selectedType ? onFilterChange({ state: filter.state }) : setIsPickerOpen(true)
           }
         />
-        {STATES.map(state => (
+        {STATE_OPTIONS.map(({ state, label }) => (
           <Chip
             key={state}
-            label={STATE_BADGES[state].label}
+            label={label}
             isSelected={state === filter.state}
             onPress={() =>
               onFilterChange({ ...filter, state: state === filter.state ? undefined : state })

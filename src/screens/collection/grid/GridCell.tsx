@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
-import { SelectionMark } from '@/components/ChoiceRows';
+import { Icon } from '@/components/Icon';
 import { Photo, type PhotoSource } from '@/components/Photo';
 import { Touchable } from '@/components/Touchable';
 import { useFormationType } from '@/hooks/useGuide';
@@ -50,8 +51,8 @@ export function GridCell(props: GridCellProps) {
       <Photo source={thumbnail} style={[styles.photo, { aspectRatio }]}>
         {isSelected && <View style={[StyleSheet.absoluteFill, styles.selectedOverlay]} />}
         {isSelecting && (
-          <View style={styles.mark}>
-            <SelectionMark isSelected={isSelected} />
+          <View style={[styles.mark, isSelected && styles.selectedMark]}>
+            {isSelected && <Icon icon={Check} size={14} color="onAccent" strokeWidth={3} />}
           </View>
         )}
         <Badge {...badge} isCompact style={styles.badge} />
@@ -72,12 +73,19 @@ const useStyles = createStylesHook(colors =>
     },
     badge: { alignSelf: 'flex-start' },
     selectedOverlay: { borderColor: colors.accent, borderRadius: radius.thumbnail, borderWidth: 3 },
+    selectedMark: { backgroundColor: colors.accent },
     mark: {
       position: 'absolute',
       top: spacing.sm,
       right: spacing.sm,
-      backgroundColor: colors.surface,
+      width: 26,
+      height: 26,
+      alignItems: 'center',
+      justifyContent: 'center',
+      backgroundColor: colors.overlay,
+      borderColor: colors.onOverlay,
       borderRadius: radius.pill,
+      borderWidth: 2,
     },
   })
 );

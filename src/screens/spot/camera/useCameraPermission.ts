@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from 'react';
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useServices } from '@/hooks/useRuntime';
+import { requestPermissionIfNeeded } from '@/services/permissions';
 import type { PermissionStatus } from '@/services/types';
 
 export interface CameraPermission {
@@ -17,7 +18,7 @@ export function useCameraPermission(): CameraPermission {
   const hasAsked = status !== null;
 
   const requestPermission = useCallback(() => {
-    camera.requestPermission().then(setStatus);
+    requestPermissionIfNeeded(camera).then(setStatus);
   }, [camera]);
   useEffect(requestPermission, [requestPermission]);
   useEffect(() => {

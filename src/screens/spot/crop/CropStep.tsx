@@ -69,9 +69,11 @@ export function CropStep({ photo, previousCrop, onAccept, onRetake, onClose }: C
       </View>
       <CropCanvas image={image} aspectRatio={aspectRatio} crop={crop} />
       <View style={[styles.controls, { paddingBottom: Math.max(bottom, spacing.md) }]}>
-        <Text variant="caption" color="textSecondary" align="center">
-          Pinch and drag to frame the sky.
-        </Text>
+        {!isLargeText && (
+          <Text variant="caption" color="textSecondary" align="center">
+            Pinch and drag to frame the sky.
+          </Text>
+        )}
         <View role="radiogroup" aria-label="Shape" style={styles.shapes}>
           {SHAPES.map(shape => (
             <Chip
@@ -88,13 +90,13 @@ export function CropStep({ photo, previousCrop, onAccept, onRetake, onClose }: C
             label={origin === 'camera' ? 'Retake' : 'Change'}
             variant="overlay"
             onPress={onRetake}
-            style={styles.button}
+            style={!isLargeText && styles.rowButton}
           />
           <Button
             label="Use photo"
             isLoading={acceptance.isPending}
             onPress={() => acceptance.mutate(crop.get())}
-            style={styles.button}
+            style={!isLargeText && styles.rowButton}
           />
         </View>
       </View>
@@ -108,9 +110,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: spacing.sm,
+    gap: spacing.sm,
   },
   buttons: { gap: spacing.md, marginTop: spacing.sm },
   buttonRow: { flexDirection: 'row' },
-  button: { flexGrow: 1 },
+  rowButton: { flex: 1 },
 });

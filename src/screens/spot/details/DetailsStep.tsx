@@ -81,6 +81,7 @@ export function DetailsStep({ draft, photo, onBrowseTypes, onSaved }: DetailsSte
       <PlaceAndTimeFields
         form={form}
         country={country}
+        isTimeAssumed={draft.isTimeAssumed}
         isLocating={place === null}
         onChooseCountry={() => setIsCountryPickerOpen(true)}
       />

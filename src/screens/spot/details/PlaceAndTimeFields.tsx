@@ -12,24 +12,27 @@ import { TakenAtSheet } from './TakenAtSheet';
 interface PlaceAndTimeFieldsProps {
   form: SpottingForm;
   country: string | null;
+  isTimeAssumed: boolean;
   isLocating: boolean;
   onChooseCountry(): void;
 }
 
 export function PlaceAndTimeFields(props: PlaceAndTimeFieldsProps) {
-  const { form, country, isLocating, onChooseCountry } = props;
+  const { form, country, isTimeAssumed, isLocating, onChooseCountry } = props;
   const { field } = useController({ control: form.control, name: 'takenAt' });
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const missingCountryText = isLocating ? 'Finding your location…' : 'Choose a country';
   const countryText = country ? getCountryName(country) : missingCountryText;
   const timeText = formatShortTakenAt(field.value);
+  const timeHint = isTimeAssumed ? 'This photo has no date. Is this right?' : undefined;
   return (
     <>
       <ListGroup footnote="Other spotters see the country, never your exact position.">
         <ListRow
           icon={Clock}
           label={timeText}
-          aria-label={`Time: ${timeText}`}
+          description={timeHint}
+          aria-label={[`Time: ${timeText}`, timeHint].filter(Boolean).join('. ')}
           onPress={() => setIsSheetOpen(true)}
         />
         <ListRow
