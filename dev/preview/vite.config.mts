@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { defineConfig } from 'vite';
+import { createLogger, defineConfig } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 import { createAirplaneModePlugin } from './plugins/airplaneMode.mts';
 import { createWorkletsPlugin } from './plugins/worklets.mts';
@@ -7,11 +7,21 @@ import { createWorkletsPlugin } from './plugins/worklets.mts';
 const previewDirectory = import.meta.dirname;
 const pageNames = ['index.html', 'app.html', 'setup.html', 'oauth-callback.html'];
 
+// Closing a page resets its WebSocket, which the proxy would log as an error.
+const logger = createLogger('warn');
+const logError = logger.error;
+logger.error = (message, options) => {
+  if (!message.includes('ws proxy')) {
+    logError(message, options);
+  }
+};
+
 export default defineConfig({
   root: previewDirectory,
   base: '/preview/',
   cacheDir: path.join(previewDirectory, '../../node_modules/.vite'),
   clearScreen: false,
+  customLogger: logger,
   plugins: [createWorkletsPlugin(), rnw(), createAirplaneModePlugin()],
   resolve: { alias: { '@': path.join(previewDirectory, '../../src') } },
   optimizeDeps: {

@@ -1,85 +1,52 @@
-"""Commands with which the Playwright tests arrange what the API cannot."""
+"""Commands with which tests arrange what the API cannot.
 
+They use SQL directly, because importing the backend would add seconds to every call.
+"""
+
+import os
 import secrets
-import uuid
-from datetime import timedelta
-from zoneinfo import ZoneInfo
+from typing import LiteralString
 
 import click
-from sqlalchemy import select
+import psycopg
 
-from dev.seed.context import open_app_context
-from dev.seed.daily import seed_daily_features
-from dev.seed.images import ILLUSTRATION_DIRECTORY
-from skyfolio.core.clock import get_current_time
-from skyfolio.core.database import db
-from skyfolio.daily.models import DailyFeature
-from skyfolio.guide.models import FormationType
-from skyfolio.media.storage import create_media_key, write_media_file
-from skyfolio.membership.models import SocietyMember
-from skyfolio.spottings.models import REQUIRED_VOTE_COUNT, Spotting, SpottingState
 
-BULK_SPOTTING_INTERVAL = timedelta(hours=8)
+def fetch_value(statement: LiteralString, *parameters: str) -> object:
+    with psycopg.connect(os.environ["DATABASE_URL"]) as connection:
+        row = connection.execute(statement, parameters).fetchone()
+    if row is None:
+        raise click.ClickException(f"no row matches parameters={parameters}")
+    return row[0]
 
 
 @click.group()
-@click.pass_context
-def cli(context: click.Context) -> None:
-    context.with_resource(open_app_context())
+def cli() -> None:
+    pass
 
 
 @cli.command("create-member-number")
 def create_member_number() -> None:
+    """Add a number to the society's list, and print it."""
     number = str(10**7 + secrets.randbelow(9 * 10**7))
-    db.session.add(SocietyMember(number=number))
-    db.session.commit()
-    click.echo(number)
+    click.echo(
+        fetch_value("INSERT INTO society_members (number) VALUES (%s) RETURNING number", number)
+    )
 
 
-@cli.command("create-spottings")
-@click.argument("profile_id", type=click.UUID)
-@click.argument("count", type=int)
-def create_spottings(profile_id: uuid.UUID, count: int) -> None:
-    """Insert COUNT confirmed spottings, each with its own file, and without votes or stars."""
-    type_ids = db.session.scalars(select(FormationType.id).order_by(FormationType.sort_order)).all()
-    for index in range(count):
-        spotting_id = uuid.uuid4()
-        type_id = type_ids[index % len(type_ids)]
-        key = create_media_key("spottings", spotting_id, "thumb.jpg")
-        write_media_file(key, (ILLUSTRATION_DIRECTORY / f"thumbnails/{type_id}.jpg").read_bytes())
-        taken_at = get_current_time() - index * BULK_SPOTTING_INTERVAL
-        db.session.add(
-            Spotting(
-                id=spotting_id,
-                user_id=profile_id,
-                type_id=type_id,
-                image_key=key,
-                thumb_key=key,
-                display_key=key,
-                taken_at=taken_at,
-                country="IE",
-                state=SpottingState.CONFIRMED,
-                agree_count=REQUIRED_VOTE_COUNT,
-                decided_at=taken_at,
-                created_at=taken_at,
-            )
-        )
-    db.session.commit()
+@cli.command("unschedule-feature")
+@click.argument("publish_date")
+def unschedule_feature(publish_date: str) -> None:
+    """Turn the feature of PUBLISH_DATE into a draft, and print its id."""
+    statement = "UPDATE daily_features SET publish_date = NULL WHERE publish_date = %s RETURNING id"
+    click.echo(fetch_value(statement, publish_date))
 
 
-@cli.command("remove-daily-feature")
-@click.argument("time_zone")
-def remove_daily_feature(time_zone: str) -> None:
-    """Turn today's feature in TIME_ZONE into a draft."""
-    today = get_current_time().astimezone(ZoneInfo(time_zone)).date()
-    if feature := db.session.scalar(select(DailyFeature).filter_by(publish_date=today)):
-        feature.publish_date = None
-        db.session.commit()
-
-
-@cli.command("restore-daily-features")
-def restore_daily_features() -> None:
-    seed_daily_features()
+@cli.command("schedule-feature")
+@click.argument("feature_id")
+@click.argument("publish_date")
+def schedule_feature(feature_id: str, publish_date: str) -> None:
+    statement = "UPDATE daily_features SET publish_date = %s WHERE id = %s RETURNING id"
+    fetch_value(statement, publish_date, feature_id)
 
 
 if __name__ == "__main__":

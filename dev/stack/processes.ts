@@ -68,7 +68,7 @@ export function definePreview(target: PreviewTarget, viteArguments = ['dev']): P
   const { port } = new URL(target.previewUrl);
   return {
     name: 'preview',
-    command: ['vite', ...viteArguments, ...VITE_CONFIG_ARGUMENTS, '--port', port, '-l', 'warn'],
+    command: ['vite', ...viteArguments, ...VITE_CONFIG_ARGUMENTS, '--port', port],
     env: { API_URL: target.apiUrl, INBOX_URL: target.inboxUrl },
     readyUrl: `${target.previewUrl}/preview/app.html`,
   };

@@ -17,7 +17,7 @@ interface TestStack {
 }
 
 async function createIsolatedStack(): Promise<Stack> {
-  const name = `skyfolio_test_${randomBytes(6).toString('hex')}`;
+  const name = `skyfolio_stack_${randomBytes(6).toString('hex')}`;
   const databaseUrl = new URL(DATABASE_URL);
   databaseUrl.pathname = name;
   const findPort = () => getPort({ host: HOST });
