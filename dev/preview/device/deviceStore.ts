@@ -19,8 +19,6 @@ const INITIAL_STATE: DeviceState = {
   notifications: [],
   reminders: [],
   openedUrls: [],
-  sharedPhotoCount: 0,
-  hapticFeedbacks: [],
 };
 
 export const useDeviceStore = create(persist(() => INITIAL_STATE, { name: DEVICE_STORAGE_KEY }));

@@ -26,8 +26,6 @@ export interface DeviceState extends Record<PermissionName, PermissionStatus> {
   notifications: LocalNotification[];
   reminders: ScheduledReminder[];
   openedUrls: string[];
-  sharedPhotoCount: number;
-  hapticFeedbacks: string[];
 }
 
 /** Published as `window.device` for the control panel and Playwright. */
@@ -36,8 +34,6 @@ export interface DeviceControls {
   setState(changes: Partial<DeviceState>): void;
   openDeepLink(url: string): void;
   tapNotification(id: string): void;
-  /** Runs the app's own Android Back handlers, and returns whether one consumed the event. */
-  pressBack(): boolean;
 }
 
 declare global {

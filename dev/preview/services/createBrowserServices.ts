@@ -18,13 +18,7 @@ export async function createBrowserServices(): Promise<AppServices> {
     config: { apiUrl: window.location.origin, supportEmail: 'support@example.com' },
     camera,
     fileStorage: await createFileStorage(),
-    haptics: {
-      trigger(feedback) {
-        useDeviceStore.setState(state => ({
-          hapticFeedbacks: [...state.hapticFeedbacks, feedback],
-        }));
-      },
-    },
+    haptics: { trigger() {} },
     imageCache,
     imageProcessor,
     keyValueStorage,
@@ -38,8 +32,8 @@ export async function createBrowserServices(): Promise<AppServices> {
     notifications,
     photoPicker,
     share: {
-      async sharePhoto() {
-        useDeviceStore.setState(state => ({ sharedPhotoCount: state.sharedPhotoCount + 1 }));
+      async sharePhoto(uri) {
+        Object.assign(document.createElement('a'), { href: uri, download: 'sky.jpg' }).click();
       },
     },
     socialAuth,
