@@ -16,8 +16,8 @@ interface TestStack {
   stopStack(): Promise<void>;
 }
 
-async function createIsolatedStack(): Promise<Stack> {
-  const name = `skyfolio_stack_${randomBytes(6).toString('hex')}`;
+/** Describes a stack on free ports, whose database and data directory are called `name`. */
+export async function createIsolatedStack(name: string): Promise<Stack> {
   const databaseUrl = new URL(DATABASE_URL);
   databaseUrl.pathname = name;
   const findPort = () => getPort({ host: HOST });
@@ -36,7 +36,7 @@ async function createIsolatedStack(): Promise<Stack> {
 
 /** Starts a seeded stack with its own database, free ports and a production build of the preview. */
 export async function startTestStack(): Promise<TestStack> {
-  const stack = await createIsolatedStack();
+  const stack = await createIsolatedStack(`skyfolio_stack_${randomBytes(6).toString('hex')}`);
   const group = new ProcessGroup();
   const buildArguments = ['--outDir', path.join(stack.dataDirectory, 'preview')];
 
