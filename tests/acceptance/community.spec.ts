@@ -22,7 +22,7 @@ test('check 8: the feed omits own spottings and those already voted on', async (
   const cards = page.getByRole('button', { name: suffix });
   const listedBylines = new Set<string>();
   await page
-    .getByRole('button', { name: /^Is this/ })
+    .getByRole('button', { name: /Judge$/ })
     .first()
     .hover();
   await expect(async () => {

@@ -16,7 +16,7 @@ async function signUp(page: Page, backend: BackendDriver, email: string, display
 /** Scrolls to the spotter's card, because parallel tests can add newer ones above it. */
 async function openFeedCard(page: Page, displayName: string) {
   const card = page.getByRole('button', { name: displayName });
-  await getButton(page, /^Is this/)
+  await getButton(page, /Judge$/)
     .first()
     .hover();
   await expect(async () => {

@@ -22,7 +22,7 @@ test('feed states', async ({ page, app, backend, device, network, captureScreen 
   await device.setState({ isAirplaneMode: false });
 
   await page
-    .getByRole('button', { name: /^Is this/ })
+    .getByRole('button', { name: /Judge$/ })
     .first()
     .click();
   await expect(page.getByText('Look for')).toBeVisible();

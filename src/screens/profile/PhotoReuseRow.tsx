@@ -13,7 +13,7 @@ export function PhotoReuseRow(props: PhotoReuseRowProps) {
       {...props}
       icon={Images}
       label="Let curators use my photos"
-      description="Confirmed photos may appear in the guide and the daily feature, with your name."
+      description="Confirmed ones, in the guide and the daily feature, with your name."
     />
   );
 }

@@ -20,7 +20,7 @@ export function ProfileSummary({ profile }: { profile: Profile }) {
     <>
       <View style={isLargeText ? styles.column : styles.row}>
         <Avatar displayName={profile.displayName} size={64} />
-        <View style={!isLargeText && styles.texts}>
+        <View style={isLargeText ? styles.fullWidth : styles.texts}>
           <Text variant="heading">{profile.displayName}</Text>
           {profile.country && <Text color="textSecondary">{getCountryName(profile.country)}</Text>}
         </View>
@@ -46,4 +46,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   column: { alignItems: 'flex-start', gap: spacing.sm },
   texts: { flex: 1 },
+  fullWidth: { width: '100%' },
 });

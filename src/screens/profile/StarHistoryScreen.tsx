@@ -55,7 +55,7 @@ function describeAward(reason: StarAward['reason'], type: FormationType | undefi
     case 'confirmed_spotting':
       return 'Your spotting was confirmed';
     case 'first_of_type':
-      return `Bonus for your first of this ${type ? `${type.rarity} type` : 'type'}`;
+      return type ? `Your first of this ${type.rarity} type` : 'Your first of this type';
     case 'matching_vote':
       return 'Your verdict matched the outcome';
   }
@@ -77,7 +77,10 @@ function StarAwardCard({ award }: { award: StarAward }) {
       <View style={styles.texts}>
         <Text variant="serifSmall">{type?.name ?? 'A spotting'}</Text>
         <Text variant="caption" color="textSecondary">
-          {describeAward(award.reason, type)} · {formatTimeAgo(award.createdAt)}
+          {describeAward(award.reason, type)}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {formatTimeAgo(award.createdAt)}
         </Text>
       </View>
       <Badge tone="star" icon={Star} label={`+${award.amount}`} />
@@ -88,6 +91,6 @@ function StarAwardCard({ award }: { award: StarAward }) {
 const styles = StyleSheet.create({
   rules: { marginBottom: spacing.lg },
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  image: { width: 48, height: 48, borderRadius: radius.thumbnail },
+  image: { width: 60, height: 60, borderRadius: radius.thumbnail },
   texts: { flex: 1 },
 });
