@@ -8,6 +8,7 @@ import { IconButton } from './IconButton';
 import { LightStatusBar } from './LightStatusBar';
 import { NavigationBar } from './NavigationBar';
 import { Screen } from './Screen';
+import { StatusBarScrim } from './StatusBarScrim';
 
 /** Applies to the part of the photo below the status bar. */
 const HERO_ASPECT_RATIO = 4 / 3;
@@ -33,6 +34,7 @@ export function HeroScreen({ title, renderHero, action, footer, children }: Hero
       {isHeroVisible ? (
         <View style={[styles.bar, styles.overlayBar, { paddingTop: top + spacing.sm }]}>
           <LightStatusBar />
+          <StatusBarScrim />
           <IconButton
             icon={ChevronLeft}
             label="Back"

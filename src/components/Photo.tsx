@@ -43,7 +43,7 @@ export function Photo({
           ? { accessible: true, role: 'img', 'aria-label': label }
           : { 'aria-hidden': true })}
         style={StyleSheet.absoluteFill}>
-        {previewUrl && <RemoteImage url={previewUrl} resizeMode={resizeMode} />}
+        {previewUrl && <RemoteImage url={previewUrl} resizeMode={resizeMode} showsFailure />}
         {'url' in source ? (
           <RemoteImage url={source.url} resizeMode={resizeMode} showsFailure={!previewUrl} />
         ) : (
