@@ -3,6 +3,8 @@ import { getButton, getCell } from '../fixtures/spotActions';
 
 const LARGE_COLLECTION_SIZE = 3000;
 const MAX_MOUNTED_CELL_COUNT = 120;
+/** More than one page of spottings. */
+const SCROLL_DISTANCE_PX = 3000;
 
 test('check 1: a new account has an empty collection', async ({ page, app, backend }) => {
   await app.launch({ account: await backend.createAccount() });
@@ -51,11 +53,12 @@ test('check 11: 3,000 spottings scroll with few cells and thumbnails only', asyn
   });
 
   let maxCellCount = 0;
-  while (!isLastPageLoaded) {
-    await page.getByTestId('collection-grid').hover();
-    await page.mouse.wheel(0, 2500);
+  await page.getByTestId('collection-grid').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, SCROLL_DISTANCE_PX);
     maxCellCount = Math.max(maxCellCount, await cells.count());
-  }
+    expect(isLastPageLoaded).toBe(true);
+  }).toPass({ intervals: [50] });
 
   expect(maxCellCount).toBeLessThanOrEqual(MAX_MOUNTED_CELL_COUNT);
   const mediaRequests = requests.filter(request => request.startsWith('GET /media/'));

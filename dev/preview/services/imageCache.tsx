@@ -17,12 +17,18 @@ function resolveUri(uri: string, cacheKey: string): string {
   return urisByCacheKey.get(cacheKey) ?? (isAirplaneMode ? INVALID_IMAGE_URI : uri);
 }
 
+/** A removed `img` keeps loading, whereas the phone's image view cancels its request. */
+function cancelLoadOnUnmount(image: HTMLImageElement): () => void {
+  return () => image.removeAttribute('src');
+}
+
 function CachedImage({ uri, cacheKey, resizeMode, style, onLoad, onError }: CachedImageProps) {
   const sourceUri = useMemo(() => resolveUri(uri, cacheKey), [uri, cacheKey]);
   return (
     <View style={[styles.container, style]}>
       <img
         key={sourceUri}
+        ref={cancelLoadOnUnmount}
         src={sourceUri}
         alt=""
         draggable={false}
