@@ -13,6 +13,8 @@ const DISABLED_FEATURES = [
   ...['DestroyProfileOnBrowserClose', 'LensOverlay', 'PaintHolding', 'PreconnectToSearch'],
 ];
 
+const CONSOLE_SPECS = 'console*.spec.ts';
+
 export default defineConfig<CaptureOptions>({
   globalSetup: './tests/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
@@ -34,8 +36,16 @@ export default defineConfig<CaptureOptions>({
     },
   },
   projects: [
-    { name: 'acceptance', testDir: 'tests/acceptance' },
+    { name: 'acceptance', testDir: 'tests/acceptance', testIgnore: CONSOLE_SPECS },
     { name: 'accessibility', testDir: 'tests/screenshots', use: { reducedMotion: 'reduce' } },
+    // Curators change what every account sees, so these run last and one at a time.
+    {
+      name: 'console',
+      testDir: 'tests/acceptance',
+      testMatch: CONSOLE_SPECS,
+      dependencies: ['acceptance', 'accessibility'],
+      workers: 1,
+    },
     {
       name: 'screenshots',
       testDir: 'tests/screenshots',

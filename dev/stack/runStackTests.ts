@@ -6,7 +6,7 @@ import { startTestStack } from './startTestStack';
 
 const TEST_COMMANDS: Command[] = [
   ['jest', '--selectProjects', 'contract'],
-  ['playwright', 'test', '--project', 'acceptance', '--project', 'accessibility'],
+  ['playwright', 'test', '--project', 'acceptance', 'accessibility', 'console'],
 ];
 
 async function runStackTests(): Promise<void> {
