@@ -6,6 +6,7 @@ import pytest
 import time_machine
 
 from skyfolio.admin.sessions import SESSION_LIFETIME
+from skyfolio.app import create_app
 from skyfolio.core.clock import get_current_time
 from tests.admin.support import ConsoleClient, list_audit_actions
 
@@ -103,3 +104,9 @@ def test_cookie_is_http_only_and_same_site(client):
 
     assert "HttpOnly" in cookie
     assert "SameSite=Lax" in cookie
+
+
+def test_cookie_is_secure_behind_https(settings):
+    https_app = create_app(settings.model_copy(update={"public_url": "https://example.com"}))
+
+    assert "; Secure" in https_app.test_client().get("/admin/sign-in").headers["Set-Cookie"]

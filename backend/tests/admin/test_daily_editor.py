@@ -139,3 +139,9 @@ def test_removing_artwork_releases_its_file(console):
 
     assert (feature.art_image_key, feature.art_title) == (None, None)
     assert count_rows(MediaDeletion, key=art_image_key) == 1
+
+
+def test_editor_warns_while_reports_hide_the_photo(console):
+    feature = create_daily_feature(create_reusable_spotting(hidden_at=get_current_time()))
+
+    assert "reports have hidden its photo" in console.get(f"/admin/daily/{feature.id}").text

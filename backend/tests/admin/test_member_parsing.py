@@ -55,7 +55,7 @@ def test_saved_form_gives_the_same_list(form):
 
 def test_workbook_gives_the_same_list():
     rows = [["Members"], [], [None, "Number", "Expires"], [None, 42, datetime(2030, 12, 31)]]  # noqa: DTZ001
-    content = create_workbook(Notes=[["Read me"]], List=[*rows, [None, "007"]])
+    content = create_workbook(Notes=[["Read me"]], List=[*rows, [None, "007", None, "A note"]])
 
     assert parse_member_list(content).expiry_by_number == {"42": EXPIRY, "7": None}
 
@@ -110,3 +110,8 @@ def test_number_with_conflicting_dates_gets_neither():
 def test_unusable_file_names_the_cause(expected_message):
     with pytest.raises(MemberFileError, match=expected_message):
         parse_member_list(UNUSABLE_FILES[expected_message])
+
+
+@pytest.mark.parametrize("text", ["24,170", "24.170", "24 170"])
+def test_thousands_separator_is_ignored(text):
+    assert parse_rows(f'"{text}",').expiry_by_number == {"24170": None}

@@ -14,7 +14,11 @@ from flask.typing import ResponseReturnValue
 from skyfolio.admin.audit import AuditAction, record_change
 from skyfolio.admin.daily.forms import UNAVAILABLE_SPOTTING_MESSAGE, FeatureForm, ScheduleForm
 from skyfolio.admin.daily.publishing import publish_on_date, publish_through_queue
-from skyfolio.admin.daily.queries import build_member_condition, get_earliest_publish_date
+from skyfolio.admin.daily.queries import (
+    build_member_condition,
+    get_earliest_publish_date,
+    is_feature_visible,
+)
 from skyfolio.admin.formatting import format_date
 from skyfolio.admin.forms import add_error
 from skyfolio.admin.pagination import fetch_keyset_page
@@ -48,6 +52,7 @@ def render_editor(
         schedule_form=schedule_form,
         feature=form.feature,
         spotting=form.lock_spotting(),
+        is_withheld=form.feature and not is_feature_visible(form.feature),
         requested_date=get_requested_date(),
         today=get_current_time().date(),
     )

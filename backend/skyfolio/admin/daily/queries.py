@@ -6,6 +6,7 @@ from sqlalchemy import ColumnElement, Select, func, or_, select
 from skyfolio.core.clock import get_current_time
 from skyfolio.core.database import db
 from skyfolio.daily.models import DailyFeature
+from skyfolio.daily.queries import SELECT_VISIBLE_FEATURES
 from skyfolio.membership.models import SocietyMember
 from skyfolio.profiles.models import Profile
 
@@ -36,6 +37,11 @@ def count_features(statement: Select[*tuple[Any, ...]]) -> int:
 def get_features_by_date(first_date: date, last_date: date) -> dict[date | None, DailyFeature]:
     statement = select(DailyFeature).where(DailyFeature.publish_date.between(first_date, last_date))
     return {feature.publish_date: feature for feature in db.session.scalars(statement)}
+
+
+def is_feature_visible(feature: DailyFeature) -> bool:
+    statement = SELECT_VISIBLE_FEATURES.where(DailyFeature.id == feature.id)
+    return db.session.scalar(statement) is not None
 
 
 def build_member_condition() -> ColumnElement[bool]:

@@ -18,6 +18,7 @@ from skyfolio.membership.service import normalize_member_number
 NUMBER_PATTERN = re.compile(r"(?=.*[0-9])[A-Z0-9/_-]+")
 # Spreadsheets protect leading zeros as '007 or ="007", and some write whole numbers as 7.0.
 DECORATED_NUMBER_PATTERN = re.compile(r"""'(.*)|="(.*)"|(\d+)\.00?""")
+GROUPED_DIGITS_PATTERN = re.compile(r"\d{1,3}([,.]\d{3})+")
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"[\d.,]+E\+\d+")
 # Longer than any valid number or date, so that truncation never makes a cell valid.
 MAX_CELL_LENGTH = 100
@@ -69,6 +70,8 @@ def get_cell(cells: list[str], index: int | None) -> str:
 def parse_number(text: str) -> str:
     if not text:
         raise CellError("The member number is missing.")
+    if GROUPED_DIGITS_PATTERN.fullmatch(text):
+        text = re.sub(r"[,.]", "", text)
     match = DECORATED_NUMBER_PATTERN.fullmatch(text)
     number = normalize_member_number("".join(match.groups("")) if match else text)
     if SCIENTIFIC_NOTATION_PATTERN.fullmatch(number):

@@ -15,7 +15,7 @@ from skyfolio.admin.members.member_list import MemberFileError
 
 MAX_ROW_COUNT = 250_000
 MAX_TITLE_ROW_COUNT = 50
-MAX_WORKBOOK_COLUMN_COUNT = 100
+MAX_COLUMN_COUNT = 256
 MAX_UNCOMPRESSED_BYTES = 200 * 1024 * 1024
 DELIMITERS = ",;\t|"
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -118,14 +118,17 @@ def read_worksheets(file: io.BytesIO) -> dict[str, Table]:
     for sheet in openpyxl.load_workbook(file, read_only=True, data_only=True).worksheets:
         # Some programs write a wrong size, which would cut the list short.
         sheet.reset_dimensions()
-        rows = sheet.iter_rows(max_col=MAX_WORKBOOK_COLUMN_COUNT, values_only=True)
-        text_rows = (["" if value is None else format_cell(value) for value in row] for row in rows)
-        if sheet.sheet_state == "visible" and (table := find_table(text_rows)):
+        rows = ([format_cell(value) for value in row[:MAX_COLUMN_COUNT]] for row in sheet.values)
+        if sheet.sheet_state == "visible" and (table := find_table(rows)):
+            # Unlike in CSV, a cell beyond the last heading does not mean that the row has shifted.
+            table.headings.extend([""] * (MAX_COLUMN_COUNT - len(table.headings)))
             tables_by_title[sheet.title] = table
     return tables_by_title
 
 
 def format_cell(value: object) -> str:
+    if value is None:
+        return ""
     return value.isoformat() if isinstance(value, date) else str(value)
 
 

@@ -22,7 +22,7 @@ a.card[aria-current] {
   box-shadow: 0 0 0 1px var(--accent);
 }
 .flush > .card-header {
-  padding: 20px 20px 16px;
+  padding: 20px clamp(12px, 1.5vw, 20px) 16px;
 }
 .card-header > a:not(.button) {
   margin-block: -12px;
@@ -80,7 +80,7 @@ a.card[aria-current] {
 }
 .stats {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(200px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(170px, 1fr));
   gap: 16px;
 }
 @media (601px <= width <= 1060px) {
@@ -149,7 +149,7 @@ a.card[aria-current] {
   display: flex;
   align-items: center;
   gap: 12px;
-  padding: 12px 20px;
+  padding: 12px clamp(12px, 1.5vw, 20px);
   color: inherit;
   text-decoration: none;
 }
@@ -201,7 +201,7 @@ table {
 }
 th,
 td {
-  padding: 6px 20px;
+  padding: 6px clamp(12px, 1.5vw, 20px);
   font-weight: 400;
   text-align: left;
 }

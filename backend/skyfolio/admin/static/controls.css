@@ -6,7 +6,7 @@
   gap: 8px;
   min-height: 44px;
   padding: 0 16px;
-  border: 1px solid var(--tone-muted, var(--border));
+  border: 1px solid var(--tone-muted, color-mix(in srgb, var(--border-strong) 25%, var(--border)));
   border-radius: var(--radius-card);
   background: var(--tone-muted, var(--surface));
   color: var(--tone, var(--text));
@@ -207,6 +207,7 @@ fieldset {
   justify-content: end;
   margin-top: -4px;
   padding: 12px 0;
+  border-top: 1px solid var(--border);
   background: var(--background);
 }
 .conflict {

@@ -13,12 +13,15 @@
   {% set photo_key = (spotting.display_key or spotting.image_key) if spotting else feature and feature.image_key %}
   {% set publish_date = feature.publish_date if feature else requested_date %}
   {{ forms.render_error_summary(form, "Your text is kept, but choose your files again." if form.photo.data or form.artwork.data else "") }}
+  {% if is_withheld %}
+    {{ ui.render_banner("warning", "Members can’t see this feature, because reports have hidden its photo. Decide on them under Reports.") }}
+  {% endif %}
   <div class="columns with-preview">
     <div class="stack">
       {% if feature %}{% include "admin/daily/publication.html" %}{% endif %}
       <form class="stack" method="post" enctype="multipart/form-data"
         action="{{ url_for('.edit_feature', feature_id=feature.id) if feature else url_for('.create_feature', date=requested_date) }}"
-        data-preview-url="{{ url_for('.render_preview') }}" data-unsaved="{{ 'true' if form.errors else 'false' }}">
+        data-preview-url="{{ url_for('.render_preview') }}" data-unsaved="{{ 'true' if form.errors or (feature and spotting) else 'false' }}">
         {{ forms.render_csrf_token() }}
         {{ form.spotting_id() }}
         <section class="card stack">
@@ -28,6 +31,8 @@
           </div>
           {% if spotting %}
             {{ ui.render_banner("accent", "Using " ~ spotting.owner.display_name ~ "’s spotting. If they withdraw their consent or delete it, this feature is deleted too.") }}
+          {% elif feature %}
+            <div class="actions">{{ ui.render_thumbnail(feature.thumb_key) }}<p class="muted">This photo stays unless you choose another.</p></div>
           {% endif %}
           {{ forms.render_field(form.photo, required=not photo_key, data_preview_image="photo-preview") }}
           {{ forms.render_field(form.photographer_name, data_preview_text="photographer-preview") }}
@@ -40,6 +45,9 @@
         </section>
         <section class="card stack">
           <div class="card-header"><h2>Clouds in art</h2>{{ ui.render_badge("Optional") }}</div>
+          {% if feature and feature.art_image_key %}
+            <div class="actions">{{ ui.render_thumbnail(feature.art_image_key) }}<p class="muted">This artwork stays unless you choose a new file.</p></div>
+          {% endif %}
           {{ forms.render_field(form.artwork, data_preview_image="artwork-preview") }}
           <div class="field-row">
             {{ forms.render_field(form.art_title, data_preview_text="art-title-preview") }}

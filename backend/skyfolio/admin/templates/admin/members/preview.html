@@ -6,10 +6,10 @@
   "rejected": ("triangle-alert", "warning", "Bad rows"),
 } %}
 {% macro format_expiry(expiry) %}{{ format_date(expiry) if expiry else "No expiry" }}{% endmacro %}
-{% block title %}Check the import{% endblock %}
+{% block title %}Check before you import{% endblock %}
 {% block lede %}
   {{ file_name }} has {{ format_count(member_list.expiry_by_number | length, "usable number") }} under “{{ member_list.number_heading }}”
-  {%- if member_list.expiry_heading %}, with dates under “{{ member_list.expiry_heading }}”{% endif %}. Nothing has changed yet.
+  {%- if member_list.expiry_heading %}, with dates under “{{ member_list.expiry_heading }}”{% endif %}.
 {% endblock %}
 {% block actions %}
   {{ forms.render_action(url_for(".cancel_import"), "Cancel") }}

@@ -1,6 +1,6 @@
 {% extends "admin/standalone.html" %}
 {% block title %}Sign in{% endblock %}
-{% block lede %}For the society’s curators. We’ll e-mail you a code.{% endblock %}
+{% block lede %}We’ll e-mail you a code. Curators only.{% endblock %}
 {% block content %}
   <form class="stack" method="post" novalidate>
     {{ forms.render_csrf_token() }}
