@@ -9,7 +9,7 @@ from skyfolio.core.clock import get_current_time
 from skyfolio.core.database import db
 from skyfolio.daily import schemas
 from skyfolio.daily.models import DailyFeature
-from skyfolio.media.signing import UrlSigner
+from skyfolio.media.signing import Audience, UrlSigner
 from skyfolio.spottings.models import IS_PUBLICLY_VISIBLE, Spotting
 
 ARCHIVE_DURATION = timedelta(days=30)
@@ -52,7 +52,8 @@ def get_daily_result(time_zone: str, requested_date: date | None) -> schemas.Dai
         )
     )
     return schemas.DailyResult(
-        date=publish_date, feature=serialize_feature(feature, UrlSigner()) if feature else None
+        date=publish_date,
+        feature=serialize_feature(feature, UrlSigner(Audience.REUSE)) if feature else None,
     )
 
 
@@ -63,7 +64,7 @@ def list_archive(time_zone: str) -> schemas.DailyFeaturePage:
             DailyFeature.publish_date >= today - ARCHIVE_DURATION, DailyFeature.publish_date < today
         ).order_by(DailyFeature.publish_date.desc())
     )
-    signer = UrlSigner()
+    signer = UrlSigner(Audience.REUSE)
     return schemas.DailyFeaturePage(
         items=[serialize_feature(feature, signer) for feature in features], next_cursor=None
     )

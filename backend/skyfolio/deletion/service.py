@@ -16,7 +16,7 @@ from skyfolio.exports.models import DataExport
 from skyfolio.exports.service import delete_exports
 from skyfolio.membership.service import unlink_membership
 from skyfolio.moderation.models import ProfileBlock
-from skyfolio.moderation.rulings import lock_profile
+from skyfolio.profiles.service import lock_profile
 from skyfolio.social.models import TokenRevocation
 from skyfolio.social.tasks import revoke_provider_tokens
 from skyfolio.spottings.models import Spotting

@@ -8,7 +8,7 @@ from sqlalchemy.sql.selectable import NamedFromClause
 from skyfolio.core.database import db
 from skyfolio.guide import schemas
 from skyfolio.guide.models import FormationType, HelperQuestion, ReferencePhoto
-from skyfolio.media.signing import UrlSigner
+from skyfolio.media.signing import Audience, UrlSigner
 from skyfolio.spottings.models import Spotting
 from skyfolio.spottings.reuse import IS_REUSABLE
 
@@ -40,7 +40,7 @@ def get_guide_checksum() -> str:
 
 
 def group_photos_by_type_id() -> defaultdict[str, list[schemas.ReferencePhoto]]:
-    signer = UrlSigner()
+    signer = UrlSigner(Audience.REUSE)
     columns = VISIBLE_PHOTOS.c
     statement = select(VISIBLE_PHOTOS).order_by(columns.sort_order, columns.approved_at, columns.id)
     photos_by_type_id = defaultdict(list)

@@ -17,6 +17,8 @@ LIFETIME_WINDOW_COUNT = 7
 
 class Audience(StrEnum):
     PUBLIC = auto()
+    # Readers of the guide and the daily feature, who see a spotting only while its owner consents.
+    REUSE = auto()
     # The owner and curators, who still see a photo that reports or a ban have hidden.
     PRIVATE = auto()
 

@@ -12,7 +12,7 @@ from skyfolio.core.clock import get_current_time
 from skyfolio.core.database import db
 from skyfolio.moderation.models import ContentReport, ReportResolution
 from skyfolio.moderation.resolution import resolve_open_reports
-from skyfolio.profiles.models import Profile
+from skyfolio.profiles.service import lock_profile
 from skyfolio.spottings.models import Spotting
 from skyfolio.spottings.reuse import unpublish_reused_photos
 from skyfolio.spottings.service import delete_spotting, lock_spotting
@@ -31,12 +31,6 @@ def remove_spotting(spotting_id: uuid.UUID) -> None:
     if owner_id := db.session.scalar(select(Spotting.user_id).filter_by(id=spotting_id)):
         delete_spotting(owner_id, spotting_id, ReportResolution.REMOVED)
     db.session.commit()
-
-
-def lock_profile(profile_id: uuid.UUID) -> Profile:
-    return db.session.get_one(
-        Profile, profile_id, with_for_update={"key_share": True}, populate_existing=True
-    )
 
 
 def ban_profile(profile_id: uuid.UUID) -> None:

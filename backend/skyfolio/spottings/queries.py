@@ -16,6 +16,7 @@ from skyfolio.media.signing import Audience, UrlSigner
 from skyfolio.profiles.models import Profile
 from skyfolio.spottings import schemas
 from skyfolio.spottings.models import IS_CONFIRMED, IS_PUBLICLY_VISIBLE, IS_PUBLISHED, Spotting
+from skyfolio.spottings.reuse import IS_REUSABLE
 from skyfolio.votes.models import StarAward, Vote
 
 IS_OWNED = Spotting.user_id == bindparam("profile_id")
@@ -157,10 +158,10 @@ def get_album(profile_id: uuid.UUID) -> schemas.Album:
 
 
 def is_spotting_visible(spotting_id: uuid.UUID, audience: Audience) -> bool:
-    is_visible = (
-        IS_PUBLICLY_VISIBLE
-        if audience == Audience.PUBLIC
-        else Profile.deletion_requested_at.is_(None)
-    )
+    is_visible = {
+        Audience.PUBLIC: IS_PUBLICLY_VISIBLE,
+        Audience.REUSE: IS_REUSABLE,
+        Audience.PRIVATE: Profile.deletion_requested_at.is_(None),
+    }[audience]
     statement = select(is_visible).select_from(Spotting).join(Spotting.owner)
     return bool(db.session.scalar(statement.where(Spotting.id == spotting_id)))

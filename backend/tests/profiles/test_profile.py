@@ -1,14 +1,26 @@
-import pytest
+from concurrent.futures import ThreadPoolExecutor
+from datetime import date
 
+import pytest
+from sqlalchemy import text
+
+from skyfolio.admin.queries import lock_reusable_spotting
+from skyfolio.core.database import db
 from skyfolio.daily.models import DailyFeature
 from skyfolio.guide.models import ReferencePhoto
 from tests.support.client import get_error
 from tests.support.factories import (
     count_rows,
     create_daily_feature,
+    create_member,
     create_profile,
     create_reference_photo,
     create_spotting,
+)
+from tests.support.processes import wait_until
+
+SELECT_IS_BLOCKING = text(
+    "SELECT true FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
 )
 
 
@@ -90,3 +102,49 @@ def test_renaming_updates_photo_credit(profile_client, profile):
     profile_client.put("/me", json={"displayName": "Grace"})
 
     assert photo.contributor_name == "Grace"
+
+
+@pytest.mark.parametrize(
+    ("credit", "expected_credit"), [("Ada", "Grace"), ("Dr A. Byron", "Dr A. Byron")]
+)
+def test_renaming_updates_daily_credit_unless_curator_wrote_it(
+    profile_client, profile, credit, expected_credit
+):
+    feature = create_daily_feature(create_spotting(profile), photographer_name=credit)
+
+    profile_client.put("/me", json={"displayName": "Grace"})
+
+    assert feature.photographer_name == expected_credit
+
+
+def test_photo_approved_during_renaming_gets_new_credit(app, create_client):
+    spotting = create_spotting(create_profile(allows_photo_reuse=True), state="confirmed")
+    client = create_client(spotting.owner)
+
+    def rename_owner():
+        with app.app_context():
+            client.put("/me", json={"displayName": "Grace"})
+
+    with ThreadPoolExecutor() as executor:
+        lock_reusable_spotting(spotting.id)
+        executor.submit(rename_owner)
+        wait_until(lambda: db.session.scalar(SELECT_IS_BLOCKING))
+        create_reference_photo(spotting)
+
+    assert count_rows(ReferencePhoto, contributor_name="Grace") == 1
+
+
+def test_withdrawing_consent_invalidates_issued_urls_of_reused_photos(create_client):
+    owner = create_member(allows_photo_reuse=True)
+    client, spotting = create_client(owner), create_spotting(owner, state="confirmed")
+    create_reference_photo(spotting)
+    create_daily_feature(spotting, publish_date=date(2024, 6, 1))
+    urls = [
+        client.get("/guide").json["types"][0]["referencePhotos"][0]["imageUrl"],
+        client.get("/daily?timeZone=UTC&date=2024-06-01").json["feature"]["imageUrl"],
+    ]
+    assert [client.get(url).status_code for url in urls] == [200, 200]
+
+    client.put("/me", json={"displayName": "Ada", "allowsPhotoReuse": False})
+
+    assert [client.get(url).status_code for url in urls] == [404, 404]
