@@ -7,7 +7,8 @@ from sqlalchemy import delete, select
 from skyfolio.core.database import db
 from skyfolio.guide.content_files import GuideContent
 from skyfolio.guide.models import FormationType, HelperQuestion
-from skyfolio.guide.schemas import FormationTypeContent
+
+CURATOR_EDITABLE_FIELDS = ("summary", "key_features", "body_text")
 
 
 @dataclass
@@ -18,7 +19,7 @@ class LoadResult:
 
 
 def load_guide_content(content: GuideContent) -> LoadResult:
-    """Store `content` in one transaction. A type that a curator edited is left as it is.
+    """Store `content` in one transaction. Text that a curator edited is left as it is.
 
     A type without a file is kept too, because spottings refer to it.
     """
@@ -32,11 +33,13 @@ def load_guide_content(content: GuideContent) -> LoadResult:
         if row is None:
             db.session.add(FormationType(**values))
             result.created_ids.append(type_content.id)
-        elif row.curator_edited_at is not None:
+            continue
+        if row.curator_edited_at is not None:
+            values |= {name: getattr(row, name) for name in CURATOR_EDITABLE_FIELDS}
             result.curator_edited_ids.append(row.id)
-        elif FormationTypeContent.model_validate(row) != type_content:
-            for name, value in values.items():
-                setattr(row, name, value)
+        for name, value in values.items():
+            setattr(row, name, value)
+        if db.session.is_modified(row):
             row.version += 1
             result.updated_ids.append(row.id)
 

@@ -71,3 +71,12 @@ def test_snapshot_needs_no_database(base_settings):
     result = app.test_cli_runner().invoke(export_snapshot, ["-"])
 
     assert len(json.loads(result.output)["types"]) == 58
+
+
+def test_load_updates_the_fields_that_curators_cannot_edit(run_command):
+    cumulus = db.session.get(FormationType, "cumulus")
+    cumulus.curator_edited_at = get_current_time()
+
+    run_command("load")
+
+    assert cumulus.everyday_names[0] == "Fair-weather cloud"
