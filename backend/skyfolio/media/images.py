@@ -1,6 +1,7 @@
 """Validation, sanitizing and resizing of images."""
 
 import io
+import struct
 
 from PIL import ExifTags, Image, ImageOps
 from PIL.JpegImagePlugin import JpegImageFile
@@ -14,6 +15,7 @@ THUMB_EDGE_PX = 400
 MAX_THUMB_BYTES = 512 * 1024
 DISPLAY_EDGE_PX = 1280
 JPEG_QUALITY = 80
+UPRIGHT_ORIENTATION = 1
 ROTATED_ORIENTATIONS = range(2, 9)
 
 
@@ -35,10 +37,9 @@ def sanitize_jpeg(content: bytes, field_name: str, max_edge_px: int, max_bytes: 
                 f"{field_name} is {image.width}x{image.height} px"
                 f" and exceeds max_edge_px={max_edge_px}",
             )
-        original = JpegImageFile(io.BytesIO(content))
-        orientation = original.getexif().get(ExifTags.Base.Orientation)
-        if orientation in ROTATED_ORIENTATIONS or image.mode == "CMYK":
-            image.getexif()[ExifTags.Base.Orientation] = orientation or 1
+        orientation = read_orientation(content)
+        if orientation != UPRIGHT_ORIENTATION or image.mode == "CMYK":
+            image.getexif()[ExifTags.Base.Orientation] = orientation
             return encode_resized_jpeg(image, max_edge_px)
         # Decoding at 1/8 scale still reads every byte; `verify()` would pass a truncated file.
         image.draft(None, (1, 1))
@@ -46,6 +47,15 @@ def sanitize_jpeg(content: bytes, field_name: str, max_edge_px: int, max_bytes: 
     except (OSError, SyntaxError, ValueError) as error:
         raise ApiError(ErrorCode.INVALID_IMAGE, f"{field_name} is damaged: {error}") from error
     return stripped
+
+
+def read_orientation(content: bytes) -> int:
+    """Damaged EXIF data counts as upright, because it is removed and the pixels are intact."""
+    try:
+        orientation = JpegImageFile(io.BytesIO(content)).getexif()[ExifTags.Base.Orientation]
+    except (KeyError, SyntaxError, struct.error):
+        return UPRIGHT_ORIENTATION
+    return int(orientation) if orientation in ROTATED_ORIENTATIONS else UPRIGHT_ORIENTATION
 
 
 def encode_resized_jpeg(image: Image.Image, max_edge_px: int) -> bytes:

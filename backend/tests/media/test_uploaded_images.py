@@ -123,3 +123,10 @@ def test_refused_upload_stores_nothing(profile_client, case):
     assert get_error(upload_spotting(profile_client, **files)) == (expected_status, expected_code)
     assert list_media_keys() == []
     assert count_rows(Spotting, state="awaiting_votes") == 0
+
+
+@pytest.mark.parametrize("tiff_data", [b"not TIFF", b"II*\0"], ids=["no header", "truncated"])
+def test_image_with_damaged_exif_is_accepted(profile_client, tiff_data):
+    content = create_image(exif=b"Exif\0\0" + tiff_data, dpi=(72, 72))
+
+    assert upload_spotting(profile_client, content).status_code == 200
