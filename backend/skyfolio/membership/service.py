@@ -14,7 +14,7 @@ from skyfolio.profiles.models import Profile
 def normalize_member_number(text: str) -> str:
     """Return `text` in upper case, without whitespace, a leading "#" or leading zeros."""
     number = "".join(unicodedata.normalize("NFKC", text).split()).upper().lstrip("#")
-    return number.lstrip("0") or number[:1]
+    return number.lstrip("#0") or number[:1]
 
 
 def verify_membership(profile: Profile, member_number: str) -> None:

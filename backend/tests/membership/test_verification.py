@@ -1,7 +1,7 @@
 from datetime import date
 
 import pytest
-from hypothesis import given
+from hypothesis import example, given
 from hypothesis import strategies as st
 
 from skyfolio.core.database import db
@@ -33,6 +33,7 @@ def test_normalize_member_number(text, expected_number):
 
 
 @given(st.text("#0 1a-"))
+@example("0#1")
 def test_normalize_member_number_is_idempotent(text):
     number = normalize_member_number(text)
 
