@@ -19,7 +19,9 @@ blueprint = APIBlueprint("moderation", __name__)
 def report_spotting(spotting_id: uuid.UUID, json_data: ReportInput) -> str:
     """Report a photo or its spotter. The spotting leaves the caller's feed."""
     profile_id = get_current_profile_id()
-    enforce_rate_limit("reports", get_settings().rate_limit_reports, profile_id, fail_open=True)
+    enforce_rate_limit(
+        "reports", get_settings().rate_limit_reports, profile_id, allows_fallback=True
+    )
     service.report_spotting(profile_id, spotting_id, json_data)
     return ""
 

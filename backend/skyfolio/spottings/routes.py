@@ -19,7 +19,7 @@ blueprint = APIBlueprint("spottings", __name__)
 
 def enforce_upload_rate_limit(scope: str) -> None:
     limit = get_settings().rate_limit_uploads
-    enforce_rate_limit(scope, limit, get_current_profile_id(), fail_open=True)
+    enforce_rate_limit(scope, limit, get_current_profile_id(), allows_fallback=True)
 
 
 @blueprint.get("/spottings")

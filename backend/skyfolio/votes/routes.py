@@ -31,7 +31,7 @@ def get_feed(query_data: FeedQuery) -> Response:
 def create_vote(spotting_id: uuid.UUID, json_data: VoteInput) -> Vote:
     """Vote on a spotting. The fifth vote triggers the decision."""
     profile_id = get_current_profile_id()
-    enforce_rate_limit("votes", get_settings().rate_limit_votes, profile_id, fail_open=True)
+    enforce_rate_limit("votes", get_settings().rate_limit_votes, profile_id, allows_fallback=True)
     return Vote.model_validate(cast_vote(profile_id, spotting_id, json_data))
 
 

@@ -38,6 +38,7 @@ def stack(base_settings, tmp_path_factory):
                 "media_url": str(tmp_path_factory.mktemp("fault_media")),
                 "rate_limit_uploads": "100000/hour",
                 "rate_limit_votes": "100000/hour",
+                "rate_limit_reports": "1/hour",
             }
         )
         api = processes.create_api_server(settings)
@@ -151,3 +152,12 @@ def test_instance_without_redis_is_alive_but_not_ready(stack, stopped_redis):
 
     assert client.request("GET", "/health").status_code == 200
     assert client.request("GET", "/ready").status_code == 503
+
+
+def test_reports_stay_rate_limited_without_redis(stack, stopped_redis):
+    client, body = LiveClient(stack["api"]), {"subject": "photo", "reason": "spam"}
+    path = f"/spottings/{uuid.uuid4()}/reports"
+
+    statuses = [client.request("POST", path, json=body).status_code for _ in range(2)]
+
+    assert statuses == [404, 429]
