@@ -13,6 +13,7 @@ from skyfolio.core.schemas import Schema
 
 logger = logging.getLogger(__name__)
 
+UNAVAILABLE_SERVICE_ERRORS = (exc.OperationalError, exc.TimeoutError, RedisError)
 ERROR_CODE_BY_STATUS = {
     404: ErrorCode.NOT_FOUND,
     405: ErrorCode.METHOD_NOT_ALLOWED,
@@ -66,5 +67,5 @@ def init_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPError, handle_validation_error)
     app.register_error_handler(HTTPException, handle_http_exception)
-    for error_class in (exc.OperationalError, exc.TimeoutError, RedisError):
+    for error_class in UNAVAILABLE_SERVICE_ERRORS:
         app.register_error_handler(error_class, handle_unavailable_service)

@@ -3,11 +3,10 @@
 import logging
 
 from flask import Blueprint, Response
-from redis import RedisError
-from sqlalchemy.exc import OperationalError
 
 from skyfolio.auth.codes import CODE_LIFETIME_MINUTES, enforce_code_rate_limits, send_code
 from skyfolio.auth.models import CodePurpose
+from skyfolio.core.error_handlers import UNAVAILABLE_SERVICE_ERRORS
 from skyfolio.core.errors import ApiError, ErrorCode
 from skyfolio.deletion.forms import ConfirmationForm, EmailForm
 from skyfolio.deletion.service import request_deletion_with_code
@@ -62,8 +61,10 @@ def show_api_error(error: ApiError) -> tuple[Response, int, dict[str, str]]:
     return page, error.status_code, error.headers
 
 
-@blueprint.errorhandler(OperationalError)
-@blueprint.errorhandler(RedisError)
 def show_unavailable_service(error: Exception) -> tuple[Response, int]:
     logger.error("backing service is unavailable", exc_info=error)
     return render_page("deletion_failed", is_rate_limited=False), 503
+
+
+for error_class in UNAVAILABLE_SERVICE_ERRORS:
+    blueprint.register_error_handler(error_class, show_unavailable_service)

@@ -9,7 +9,7 @@ from skyfolio.core.rate_limits import enforce_rate_limit
 from skyfolio.exports.links import find_archive_key
 from skyfolio.exports.service import EXPORT_LIFETIME, create_export
 from skyfolio.exports.tasks import send_export
-from skyfolio.media.storage import get_file_system, open_media_file
+from skyfolio.media.storage import get_media_file_size, open_media_file
 from skyfolio.pages.rendering import render_page
 from skyfolio.settings import get_settings
 
@@ -35,9 +35,10 @@ def download_export(token: str) -> ResponseReturnValue:
     archive_key = find_archive_key(token)
     if archive_key is None:
         return render_page("export_expired", lifetime_days=EXPORT_LIFETIME.days), 404
+    content_length = get_media_file_size(archive_key)
     response = send_file(
         open_media_file(archive_key, "rb"), as_attachment=True, download_name="skyfolio-export.zip"
     )
-    response.content_length = get_file_system().size(archive_key)
+    response.content_length = content_length
     response.headers["Cache-Control"] = "no-store"
     return response

@@ -57,6 +57,11 @@ def write_media_file(key: str, content: bytes) -> None:
         get_file_system().pipe_file(key, content)
 
 
+def get_media_file_size(key: str) -> int:
+    with translate_storage_errors():
+        return cast(int, get_file_system().size(key))
+
+
 def open_media_file(key: str, mode: Literal["rb", "wb"]) -> IO[bytes]:
     """Open a file that is too large to hold in memory."""
     with translate_storage_errors():

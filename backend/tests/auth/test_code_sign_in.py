@@ -1,4 +1,3 @@
-import re
 from datetime import timedelta
 from unittest.mock import Mock
 
@@ -10,6 +9,8 @@ from skyfolio.core.clock import get_current_time
 from skyfolio.core.database import db
 from tests.support.client import get_error
 from tests.support.factories import create_profile
+from tests.support.live_client import run_simultaneously
+from tests.support.mail import find_code
 
 EMAIL = "ada@example.com"
 
@@ -18,7 +19,7 @@ EMAIL = "ada@example.com"
 def request_code(client, outbox):
     def request_and_read_code(email=EMAIL):
         assert client.post("/auth/code", json={"email": email}).status_code == 204
-        return re.search(r"\d{6}", outbox[-1].body).group()
+        return find_code(outbox[-1])
 
     return request_and_read_code
 
@@ -125,3 +126,23 @@ def test_invalid_address_is_refused(client, outbox, email):
     assert get_error(response) == (400, "validation_error")
     assert list(response.json["fields"]) == ["email"]
     assert outbox == []
+
+
+def verify_simultaneously(app, code, request_count):
+    def verify_in_own_context():
+        with app.app_context():
+            return verify_code(app.test_client(), code).status_code
+
+    return sorted(run_simultaneously([verify_in_own_context] * request_count))
+
+
+def test_simultaneous_wrong_attempts_are_all_counted(app, client, request_code):
+    code = request_code()
+
+    verify_simultaneously(app, "wrong", 5)
+
+    assert get_error(verify_code(client, code)) == (400, "invalid_code")
+
+
+def test_simultaneous_uses_of_a_code_start_one_session(app, request_code):
+    assert verify_simultaneously(app, request_code(), 4) == [200, 400, 400, 400]

@@ -3,9 +3,11 @@ from unittest.mock import patch
 
 import pytest
 from redis import RedisError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from skyfolio.core.mail import VerifiedConnection
 from skyfolio.moderation.rulings import ban_profile
+from tests.support.mail import find_code
 
 PATH = "/delete-account"
 CONFIRMATION_PATH = "/delete-account/confirm"
@@ -21,7 +23,7 @@ def submit_form(client):
 def request_code(submit_form, outbox):
     def request_and_read_code(email):
         assert submit_form(PATH, email=email).status_code == 200
-        return re.search(r"\d{6}", outbox[-1].body).group()
+        return find_code(outbox[-1])
 
     return request_and_read_code
 
@@ -63,7 +65,7 @@ def test_wrong_code_deletes_nothing(submit_form, request_code, profile):
 
 def test_sign_in_code_deletes_nothing(submit_form, client, profile, outbox):
     client.post("/auth/code", json={"email": profile.email})
-    code = re.search(r"\d{6}", outbox[-1].body).group()
+    code = find_code(outbox[-1])
 
     assert "Code not valid" in submit_form(CONFIRMATION_PATH, email=profile.email, code=code).text
 
@@ -112,8 +114,9 @@ def test_rate_limit_is_shown_as_page(submit_form, request_code, profile, setting
     [
         patch.object(VerifiedConnection, "send", side_effect=OSError),
         patch("skyfolio.deletion.page.enforce_code_rate_limits", side_effect=RedisError),
+        patch("skyfolio.deletion.page.send_code", side_effect=PoolTimeoutError),
     ],
-    ids=["mail", "redis"],
+    ids=["mail", "redis", "connection pool"],
 )
 def test_service_failure_is_shown_as_page(submit_form, profile, failure):
     with failure:

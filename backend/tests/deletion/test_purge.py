@@ -13,7 +13,6 @@ from skyfolio.moderation.rulings import ban_profile
 from skyfolio.profiles.models import Profile
 from skyfolio.votes.models import Vote
 from tests.support.actions import add_vote, create_decided_spotting, post_report
-from tests.support.exports import request_export
 from tests.support.factories import (
     count_rows,
     create_daily_feature,
@@ -26,6 +25,7 @@ from tests.support.factories import (
     save_row,
 )
 from tests.support.invariants import assert_stars_equal_awards, assert_tallies_equal_votes
+from tests.support.mail import request_export
 
 pytestmark = pytest.mark.usefixtures("app")
 

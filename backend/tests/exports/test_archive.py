@@ -7,8 +7,8 @@ import pytest
 
 from skyfolio.media.storage import delete_media_file
 from tests.support.actions import add_vote, create_decided_spotting, post_report
-from tests.support.exports import request_export
 from tests.support.factories import JPEG, create_profile, create_spotting
+from tests.support.mail import request_export
 
 
 @pytest.fixture

@@ -2,6 +2,7 @@ from datetime import timedelta
 from unittest.mock import Mock, patch
 
 import pytest
+from fsspec.implementations.local import LocalFileSystem
 
 from skyfolio.core.clock import get_current_time
 from skyfolio.core.errors import ApiError
@@ -11,8 +12,8 @@ from skyfolio.exports.models import DataExport
 from skyfolio.exports.service import create_export
 from skyfolio.exports.tasks import send_export, sweep_exports
 from tests.support.client import get_error
-from tests.support.exports import find_download_url, request_export
 from tests.support.factories import count_rows, create_profile, list_media_keys
+from tests.support.mail import find_download_url, request_export
 
 
 def test_link_is_sent_to_account_address_in_both_formats(profile, profile_client, outbox):
@@ -107,3 +108,13 @@ def test_deletion_during_build_leaves_no_file_or_message(profile, outbox, monkey
 
     write_archive.assert_called_once()
     assert (outbox, list_media_keys()) == ([], [])
+
+
+def test_storage_failure_keeps_download_token_out_of_log(profile_client, client, outbox, caplog):
+    url = request_export(profile_client, outbox)
+
+    with patch.object(LocalFileSystem, "size", side_effect=OSError):
+        client.get(url)
+
+    assert caplog.records
+    assert url.rpartition("/")[2] not in caplog.text

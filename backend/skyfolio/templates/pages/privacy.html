@@ -98,7 +98,7 @@
   <li>Your member number on the society’s list, with no link to an account.</li>
   <li>If you were banned, a hash of your address or sign-in identifier, so that the ban holds.</li>
   <li>Apple’s token, for up to {{ revocation_retry_days }} days, if we can’t reach Apple to end the link.</li>
-  <li>Backups made before the erasure, until they’re replaced.</li>
+  <li>Copies in our backups, which we delete within the same 30 days.</li>
   <li>Copies of a photo that other people’s phones had already loaded, until their cache clears.</li>
 </ul>
 

@@ -1,4 +1,10 @@
+"""Reads the messages that the `outbox` fixture recorded."""
+
 import re
+
+
+def find_code(message):
+    return re.search(r"\d{6}", message.body).group()
 
 
 def find_download_url(message):
