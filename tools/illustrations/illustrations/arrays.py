@@ -10,7 +10,6 @@ from scipy import ndimage
 FloatArray = NDArray[np.floating[Any]]
 
 DISPLAY_GAMMA = 2.2
-LUMINANCE_WEIGHTS = np.array([0.2126, 0.7152, 0.0722], dtype=np.float32)
 
 
 def smoothstep(start: ArrayLike, end: ArrayLike, value: ArrayLike) -> FloatArray:
