@@ -51,7 +51,7 @@ const useStyles = createStylesHook(colors =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.xs,
-      paddingHorizontal: 14,
+      paddingHorizontal: spacing.md,
       paddingVertical: spacing.sm,
       backgroundColor: colors.surface,
       borderColor: colors.border,

@@ -18,7 +18,7 @@ import {
 import type { Spotting } from '@/services/api/types';
 import {
   canRefetch,
-  findCachedSpotting,
+  findCachedSpottings,
   removeCachedSpottings,
   setCachedSpotting,
   spottingKeys,
@@ -79,7 +79,7 @@ export function useSpottingQuery(spottingId: string) {
     staleTime: 0,
     async queryFn({ signal }) {
       const detail = await fetchSpotting(client, spottingId, signal);
-      const listed = findCachedSpotting(queryClient, spottingId);
+      const [listed] = findCachedSpottings(queryClient, [spottingId]);
       if (listed && listed.updatedAt !== detail.updatedAt) {
         setCachedSpotting(queryClient, detail);
       }
@@ -91,7 +91,19 @@ export function useSpottingQuery(spottingId: string) {
 /** The copy in the loaded pages, which stands in for the detail while that is unavailable. */
 export function useListedSpotting(spottingId: string): Spotting | undefined {
   const queryClient = useQueryClient();
-  return useMemo(() => findCachedSpotting(queryClient, spottingId), [queryClient, spottingId]);
+  return useMemo(
+    () => findCachedSpottings(queryClient, [spottingId])[0],
+    [queryClient, spottingId]
+  );
+}
+
+/** The stars that the loaded spottings among `spottingIds` have earned. */
+export function useListedStarCount(spottingIds: string[]): number {
+  const queryClient = useQueryClient();
+  return useMemo(() => {
+    const spottings = findCachedSpottings(queryClient, spottingIds);
+    return spottings.reduce((sum, spotting) => sum + spotting.starsAwarded, 0);
+  }, [queryClient, spottingIds]);
 }
 
 export function useAlbumQuery() {
@@ -143,17 +155,4 @@ export function useDeleteSpottingsMutation() {
       }
     },
   });
-}
-
-/** The stars that the listed spottings among `spottingIds` have earned. */
-export function useSelectedStarCount(spottingIds: string[]): number {
-  const queryClient = useQueryClient();
-  return useMemo(
-    () =>
-      spottingIds.reduce(
-        (sum, id) => sum + (findCachedSpotting(queryClient, id)?.starsAwarded ?? 0),
-        0
-      ),
-    [queryClient, spottingIds]
-  );
 }

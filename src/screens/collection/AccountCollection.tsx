@@ -15,7 +15,7 @@ interface AccountCollectionProps {
 }
 
 export function AccountCollection({ profile }: AccountCollectionProps) {
-  const spottingCount = profile.spottingCount + usePendingUploadCount();
+  const pendingCount = usePendingUploadCount();
   const selection = useSelection();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   return (
@@ -25,7 +25,7 @@ export function AccountCollection({ profile }: AccountCollectionProps) {
       ) : (
         <TabHeader
           title="Collection"
-          subtitle={formatCollectionSubtitle(spottingCount)}
+          subtitle={formatCollectionSubtitle(profile.spottingCount)}
           actions={
             <IconButton
               icon={Ellipsis}
@@ -40,7 +40,7 @@ export function AccountCollection({ profile }: AccountCollectionProps) {
       <SelectionFooter selection={selection} />
       <CollectionMenu
         isOpen={isMenuOpen}
-        canDelete={spottingCount > 0}
+        canDelete={profile.spottingCount + pendingCount > 0}
         onDelete={selection.startSelecting}
         onClose={() => setIsMenuOpen(false)}
       />

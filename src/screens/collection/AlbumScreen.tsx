@@ -31,7 +31,7 @@ export function AlbumScreen() {
           </Text>
           <ProgressBar progress={collectedCount / types.length} />
           <Text variant="caption" color="textSecondary">
-            Your own photo takes each place once the community confirms it.
+            Your own photo appears here once it's confirmed.
           </Text>
           {error && isOnline && <ErrorBanner error={error} onRetry={refetch} />}
         </View>

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { BottomBar } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useIsLargeText } from '@/hooks/useIsLargeText';
-import { useSelectedStarCount } from '@/hooks/useSpottings';
+import { useListedStarCount } from '@/hooks/useSpottings';
 import { spacing } from '@/theme';
 import { formatCount } from '@/utils/text';
 import { DeleteSheet } from './DeleteSheet';
@@ -40,7 +40,7 @@ export function SelectionFooter({ selection }: SelectionBarProps) {
   const { isActive, spottingIds, stopSelecting } = selection;
   // The ids outlive the selection, so that the sheet keeps its text while it closes.
   const [request, setRequest] = useState({ isOpen: false, spottingIds: [] as string[] });
-  const starCount = useSelectedStarCount(request.spottingIds);
+  const starCount = useListedStarCount(request.spottingIds);
   return (
     <>
       {isActive && (

@@ -60,15 +60,13 @@ async function restartFetch(queryClient: QueryClient, query: Query): Promise<voi
   }
 }
 
-export function findCachedSpotting(
-  queryClient: QueryClient,
-  spottingId: string
-): Spotting | undefined {
+/** The loaded copy of each of the spottings that has one, found in a single pass. */
+export function findCachedSpottings(queryClient: QueryClient, spottingIds: string[]): Spotting[] {
+  const missingIds = new Set(spottingIds);
   return queryClient
     .getQueriesData<SpottingPages>({ queryKey: spottingKeys.lists })
     .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap(page => page.items)
-    .find(spotting => spotting.id === spottingId);
+    .flatMap(page => page.items.filter(({ id }) => missingIds.delete(id)));
 }
 
 /** Adds, replaces or removes `spotting` in each loaded list, according to the list's filter. */
@@ -93,7 +91,7 @@ export function applyOutcome(queryClient: QueryClient, outcome: Outcome): void {
     return;
   }
   const { spottingId, state, starsAwarded } = outcome;
-  const spotting = findCachedSpotting(queryClient, spottingId);
+  const [spotting] = findCachedSpottings(queryClient, [spottingId]);
   if (spotting) {
     setCachedSpotting(queryClient, { ...spotting, state, starsAwarded });
   }

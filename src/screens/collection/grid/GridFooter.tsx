@@ -21,8 +21,11 @@ export function GridFooter({ profile, list, filter, onFilterChange }: GridSectio
   const { query, spottings, refresh } = list;
   const isQueueEmpty = useQueueState(state => state.isLoaded && state.items.length === 0);
 
+  if (!spottings && !query.isError) {
+    return <GridSkeleton />;
+  }
   if (!spottings && profile.spottingCount > 0) {
-    return query.isError ? <ErrorState error={query.error} onRetry={refresh} /> : <GridSkeleton />;
+    return <ErrorState error={query.error} onRetry={refresh} />;
   }
   if (spottings?.length || query.hasNextPage) {
     return <PageFooter query={query} />;

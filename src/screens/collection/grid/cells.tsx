@@ -5,7 +5,7 @@ import type { Spotting } from '@/services/api/types';
 import type { LocalQueueItem } from '@/services/uploads/queueItem';
 import { GridCell, type CellProps } from './GridCell';
 
-export const UploadedCell = memo(function UploadedCell({
+function UploadedCellContent({
   spotting: { id, typeId, takenAt, state, thumbUrl },
   ...cellProps
 }: CellProps & { spotting: Spotting }) {
@@ -19,10 +19,10 @@ export const UploadedCell = memo(function UploadedCell({
       thumbnail={{ url: thumbUrl ?? '' }}
     />
   );
-});
+}
 
 /** Subscribes to its own progress, so that an upload re-renders no other cell. */
-export const QueuedCell = memo(function QueuedCell({
+function QueuedCellContent({
   item: { spottingId, input, state },
   ...cellProps
 }: CellProps & { item: LocalQueueItem }) {
@@ -41,4 +41,7 @@ export const QueuedCell = memo(function QueuedCell({
       {state === 'uploading' && <ProgressBar progress={fraction} />}
     </GridCell>
   );
-});
+}
+
+export const UploadedCell = memo(UploadedCellContent);
+export const QueuedCell = memo(QueuedCellContent);

@@ -3,7 +3,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import { Text } from '@/components/Text';
 import { useIsOnline } from '@/hooks/useRuntime';
 import { useQueueState } from '@/hooks/useUploadQueue';
-import { hasExhaustedAttempts, isPending, isRetryable } from '@/services/uploads/queueItem';
+import { hasExhaustedAttempts } from '@/services/uploads/queueItem';
 import { spacing } from '@/theme';
 import { formatMonth } from '@/utils/takenAt';
 import { SupportHint } from '../SupportHint';
@@ -22,8 +22,7 @@ export function PendingHeading() {
   const progress = useQueueState(state => state.progress);
   const isOnline = useIsOnline();
   const exhaustedItems = items.filter(hasExhaustedAttempts);
-  const nextAction =
-    (items.some(isPending) && 'Upload pending') || (items.some(isRetryable) && 'Retry failed');
+  const canUpload = exhaustedItems.length < items.length;
   return (
     <View style={styles.heading}>
       <View style={styles.titleRow}>
@@ -44,10 +43,9 @@ export function PendingHeading() {
           />
         </View>
       )}
-      {!progress && nextAction && (
+      {!progress && canUpload && (
         <Text variant="caption" color="textSecondary">
-          {isOnline ? 'To send, ' : "When you're back online, "}
-          choose “{nextAction}” in the … menu.
+          {isOnline ? 'Upload from the … menu.' : "Upload from the … menu when you're online."}
         </Text>
       )}
       {exhaustedItems.length > 0 && <SupportHint items={exhaustedItems} style={styles.hint} />}

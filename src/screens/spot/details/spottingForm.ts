@@ -6,19 +6,22 @@ import type { SpottingInput } from '@/services/api/types';
 import type { Place } from '@/services/photos/place';
 import { countCodePoints } from '@/utils/text';
 
+const MIN_TAKEN_AT_MS = Date.UTC(1900, 0, 1);
 /** The backend's limit. It also covers a photo whose UTC offset had to be assumed. */
 const MAX_CLOCK_SKEW_MS = 24 * 60 * 60 * 1000;
 
 const spottingFormSchema = z.object({
   typeId: z.string().check(z.minLength(1, 'Choose the one that matches best.')),
-  takenAt: z
-    .string()
-    .check(
-      z.refine(
-        takenAt => Date.parse(takenAt) <= Date.now() + MAX_CLOCK_SKEW_MS,
-        'That date is in the future. When did you take the photo?'
-      )
+  takenAt: z.string().check(
+    z.refine(
+      takenAt => Date.parse(takenAt) <= Date.now() + MAX_CLOCK_SKEW_MS,
+      'That date is in the future. When did you take the photo?'
     ),
+    z.refine(
+      takenAt => Date.parse(takenAt) >= MIN_TAKEN_AT_MS,
+      'That date is too long ago. When did you take the photo?'
+    )
+  ),
   /** Null while the user has not overridden the detected country. */
   chosenCountry: z.nullable(z.string()),
   note: z
