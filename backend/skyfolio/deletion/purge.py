@@ -5,7 +5,7 @@ import uuid
 from sqlalchemy import Text, cast, delete, or_, select, update
 
 from skyfolio.admin.models import AuditLogEntry
-from skyfolio.core.database import db
+from skyfolio.core.database import acquire_advisory_lock, db
 from skyfolio.exports.models import DataExport
 from skyfolio.exports.service import delete_exports
 from skyfolio.media.service import delete_due_media_files, release_media_files
@@ -20,6 +20,8 @@ IS_DELETION_REQUESTED = Profile.deletion_requested_at.is_not(None)
 
 def purge_profile(profile_id: uuid.UUID) -> None:
     """Foreign keys delete the dependent rows, and keep decided votes and other users' stars."""
+    # Two accounts that voted on each other's spottings would lock the same rows in opposite order.
+    acquire_advisory_lock("purge_profile")
     if not db.session.scalar(select(IS_DELETION_REQUESTED).where(Profile.id == profile_id)):
         return
     # These repeat the deletion request's steps, for calls that were in flight when it committed.

@@ -1,3 +1,5 @@
+from functools import partial
+
 import pytest
 from sqlalchemy import text
 
@@ -25,6 +27,7 @@ from tests.support.factories import (
     save_row,
 )
 from tests.support.invariants import assert_stars_equal_awards, assert_tallies_equal_votes
+from tests.support.live_client import run_simultaneously
 from tests.support.mail import request_export
 
 pytestmark = pytest.mark.usefixtures("app")
@@ -159,3 +162,18 @@ def test_spotting_stays_hidden_only_while_it_has_open_report(
     delete_and_purge(profile)
 
     assert (spotting.hidden_at is not None) == expected_is_hidden
+
+
+def test_accounts_that_voted_for_each_other_are_purged_simultaneously():
+    profiles = [create_profile() for _ in range(6)]
+    for owner in profiles:
+        spotting = create_spotting(owner)
+        for voter in profiles:
+            if voter is not owner:
+                add_vote(spotting, voter=voter)
+    for profile in profiles:
+        request_deletion(profile.id)
+
+    run_simultaneously([partial(purge_deleted_profile, str(profile.id)) for profile in profiles])
+
+    assert count_rows(Profile) == 0
