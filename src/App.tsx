@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { AppProviders } from '@/AppProviders';
+import { LaunchErrorScreen } from '@/components/LaunchErrorScreen';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { loadAppRuntime, type AppRuntime } from '@/services/runtime';
 import type { AppServices } from '@/services/types';
@@ -10,10 +11,16 @@ interface AppProps {
 
 export function App({ services }: AppProps) {
   const [runtime, setRuntime] = useState<AppRuntime | null>(null);
+  const [hasLoadFailed, setHasLoadFailed] = useState(false);
   useEffect(() => {
-    loadAppRuntime(services).then(setRuntime);
-  }, [services]);
+    if (!hasLoadFailed) {
+      loadAppRuntime(services).then(setRuntime, () => setHasLoadFailed(true));
+    }
+  }, [hasLoadFailed, services]);
 
+  if (hasLoadFailed) {
+    return <LaunchErrorScreen services={services} onRetry={() => setHasLoadFailed(false)} />;
+  }
   // The native splash screen stays up until the navigator is ready.
   if (!runtime) {
     return null;

@@ -16,9 +16,9 @@ export interface GuideState extends GuideVersion {
 
 export type GuideStore = StoreApi<GuideState>;
 
-/** Starts from the last guide that the backend sent, or from the bundled one. */
+/** Starts from the last guide received, or from the bundled one if that is unreadable. */
 export async function loadGuideStore(storage: KeyValueStorage): Promise<GuideStore> {
-  const stored = await readEntry<GuideVersion>(storage, STORAGE_KEY);
+  const stored = await readEntry<GuideVersion>(storage, STORAGE_KEY).catch(() => null);
   return createStore<GuideState>(set => ({
     ...(stored ?? { guide: bundledGuide, etag: null }),
     setGuideVersion(version) {

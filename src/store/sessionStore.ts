@@ -34,7 +34,8 @@ export async function loadSessionStore({
   if (!stored) {
     await tokenStorage.clearToken();
   }
-  const token = await tokenStorage.getToken();
+  // The Android keystore can lose its key for good. Signing in again replaces the entry.
+  const token = await tokenStorage.getToken().catch(() => null);
 
   return createStore<SessionState>((set, get) => {
     function updateSession(change: Partial<SessionState>): Promise<void> {

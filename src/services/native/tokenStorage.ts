@@ -1,4 +1,3 @@
-import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -9,24 +8,9 @@ import {
 import type { TokenStorage } from '@/services/types';
 
 const service = 'org.skyfolio.app.session';
-const INSTALLATION_MARKER_KEY = 'hasStoredToken';
-
-// The iOS keychain survives an uninstall and this database does not, so a token without the marker
-// belongs to an earlier installation.
-const installationStorage = createAsyncStorage('installation');
-
-async function clearToken(): Promise<void> {
-  await resetGenericPassword({ service });
-}
 
 export const tokenStorage: TokenStorage = {
-  clearToken,
-
   async getToken() {
-    if ((await installationStorage.getItem(INSTALLATION_MARKER_KEY)) === null) {
-      await clearToken();
-      return null;
-    }
     const credentials = await getGenericPassword({ service });
     return credentials ? credentials.password : null;
   },
@@ -40,6 +24,9 @@ export const tokenStorage: TokenStorage = {
     if (!result) {
       throw new Error(`keychain write failed for service "${service}"`);
     }
-    await installationStorage.setItem(INSTALLATION_MARKER_KEY, 'true');
+  },
+
+  async clearToken() {
+    await resetGenericPassword({ service });
   },
 };

@@ -61,6 +61,15 @@ describe('session store', () => {
     expect(await loadSession(services)).toMatchObject({ token: null, isGuest: true });
   });
 
+  it('starts signed out when the keychain cannot decrypt the token', async () => {
+    const services = createFakeServices();
+    await (await loadSession(services)).startSession(createAuthResult(createProfile()));
+
+    jest.spyOn(services.tokenStorage, 'getToken').mockRejectedValue(new Error('E_CRYPTO_FAILED'));
+
+    expect(await loadSession(services)).toMatchObject({ token: null, profile: null });
+  });
+
   it('ignores a stored profile when the keychain has no token', async () => {
     const services = createFakeServices();
     await (await loadSession(services)).startSession(createAuthResult(createProfile()));
