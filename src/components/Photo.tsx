@@ -1,5 +1,4 @@
-import ImageOff from 'lucide-react-native/icons/image-off';
-import { useState, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import {
   Image,
   StyleSheet,
@@ -8,10 +7,8 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { useServices } from '@/hooks/useRuntime';
 import { createStylesHook } from '@/theme';
-import { toCachedSource } from '@/utils/imageSource';
-import { Icon } from './Icon';
+import { RemoteImage } from './RemoteImage';
 
 /** A URL from the backend, a file on the device, or a bundled illustration. */
 export type PhotoSource = { url: string } | { fileUri: string } | { asset: ImageSourcePropType };
@@ -23,6 +20,8 @@ interface PhotoProps extends PropsWithChildren {
   /** Describes the photo. Omit it inside a control that has its own label. */
   label?: string;
   resizeMode?: 'cover' | 'contain';
+  /** Keeps the photo sharp when an ancestor magnifies it. */
+  isZoomable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,6 +31,7 @@ export function Photo({
   previewUrl,
   label,
   resizeMode = 'cover',
+  isZoomable = false,
   style,
   children,
 }: PhotoProps) {
@@ -42,7 +42,7 @@ export function Photo({
         {...(label
           ? { accessible: true, role: 'img', 'aria-label': label }
           : { 'aria-hidden': true })}
-        style={StyleSheet.absoluteFill}>
+        style={isZoomable ? styles.oversampled : StyleSheet.absoluteFill}>
         {previewUrl && <RemoteImage url={previewUrl} resizeMode={resizeMode} showsFailure />}
         {'url' in source ? (
           <RemoteImage url={source.url} resizeMode={resizeMode} showsFailure={!previewUrl} />
@@ -60,41 +60,19 @@ export function Photo({
   );
 }
 
-interface RemoteImageProps {
-  url: string;
-  resizeMode: 'cover' | 'contain';
-  showsFailure?: boolean;
-}
-
-function RemoteImage({ url, resizeMode, showsFailure = false }: RemoteImageProps) {
-  const styles = useStyles();
-  const { CachedImage } = useServices().imageCache;
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
-  const source = toCachedSource(url);
-  if (showsFailure && failedUrl === url) {
-    return (
-      <View style={styles.failure}>
-        <Icon icon={ImageOff} size={24} color="textSecondary" />
-      </View>
-    );
-  }
-  // The key remounts the image in a recycled list cell, which would show the previous photo.
-  return (
-    <CachedImage
-      key={source.cacheKey}
-      {...source}
-      resizeMode={resizeMode}
-      onError={() => setFailedUrl(url)}
-      style={StyleSheet.absoluteFill}
-    />
-  );
-}
-
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     frame: { overflow: 'hidden' },
     placeholder: { backgroundColor: colors.surfaceMuted },
     image: { position: 'absolute', width: '100%', height: '100%' },
-    failure: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+    // Android decodes an image at the size of its view, so this view is twice the size it appears.
+    oversampled: {
+      position: 'absolute',
+      top: '-50%',
+      left: '-50%',
+      width: '200%',
+      height: '200%',
+      transform: [{ scale: 0.5 }],
+    },
   })
 );

@@ -17,6 +17,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCloseOnBlur } from '@/hooks/useCloseOnBlur';
 import { createStylesHook, spacing } from '@/theme';
 import { IconButton } from './IconButton';
 import { Photo, type PhotoSource } from './Photo';
@@ -42,6 +43,7 @@ export function PhotoViewer({ photo, onClose }: PhotoViewerProps) {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  useCloseOnBlur(photo !== null, onClose);
   if (!photo) {
     return null;
   }
@@ -56,6 +58,7 @@ export function PhotoViewer({ photo, onClose }: PhotoViewerProps) {
         <StatusBar barStyle="light-content" />
         <ZoomArea>
           <Photo
+            isZoomable
             source={photo.source}
             previewUrl={photo.previewUrl}
             label={photo.caption}

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderComponent } from 'dev/testing';
 import { Photo } from '../Photo';
 
@@ -26,6 +26,16 @@ describe('Photo', () => {
     await screen.rerender(<Photo source={{ url: `${FIRST_URL}2` }} />);
 
     expect(getImage()).toBe(firstImage);
+  });
+
+  it('loads a failed photo again on reconnect', async () => {
+    const { services } = await renderComponent(<Photo source={{ url: FIRST_URL }} />);
+    await act(() => services.networkMonitor.setIsOnline(false));
+    await fireEvent(getImage(), 'error');
+
+    await act(() => services.networkMonitor.setIsOnline(true));
+
+    expect(getImage()).toHaveProp('source', expect.objectContaining({ uri: FIRST_URL }));
   });
 
   it('loads the next photo after one has failed', async () => {
