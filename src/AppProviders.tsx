@@ -1,9 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
-import type { PropsWithChildren } from 'react';
-import { StatusBar, StyleSheet, useColorScheme } from 'react-native';
+import { useEffect, type PropsWithChildren } from 'react';
+import { Appearance, StatusBar, StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
+import { SheetProvider } from '@/components/SheetProvider';
 import { ToastHost } from '@/components/ToastHost';
 import { RuntimeContext } from '@/hooks/useRuntime';
 import { NavigationRoot } from '@/navigation/NavigationRoot';
@@ -19,6 +19,11 @@ export function AppProviders({ runtime, children }: AppProvidersProps) {
   const systemScheme = useColorScheme();
   const appearance = useStore(runtime.settingsStore, state => state.settings.appearance);
   const isDark = (appearance === 'system' ? systemScheme : appearance) === 'dark';
+  useEffect(() => {
+    // Native pickers, keyboards and system bars follow this override, not ThemeContext.
+    Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance);
+  }, [appearance]);
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
@@ -27,7 +32,7 @@ export function AppProviders({ runtime, children }: AppProvidersProps) {
             <ThemeContext value={isDark ? darkTheme : lightTheme}>
               <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
               <NavigationRoot>
-                <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                <SheetProvider>{children}</SheetProvider>
               </NavigationRoot>
               <ToastHost />
             </ThemeContext>

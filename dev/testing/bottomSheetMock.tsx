@@ -1,6 +1,9 @@
 import type { BottomSheetModalProps } from '@gorhom/bottom-sheet';
+import { Portal } from '@gorhom/portal';
 import { useImperativeHandle, useState, type PropsWithChildren, type Ref } from 'react';
 import { Pressable } from 'react-native';
+
+export { PortalProvider as BottomSheetModalProvider } from '@gorhom/portal';
 
 interface Props extends PropsWithChildren<Pick<BottomSheetModalProps, 'onDismiss'>> {
   ref: Ref<{ present(): void; dismiss(): void }>;
@@ -8,7 +11,7 @@ interface Props extends PropsWithChildren<Pick<BottomSheetModalProps, 'onDismiss
 
 /**
  * The library's own mock always renders the content and never calls `onDismiss`. This one opens
- * and closes, without animation, and has a backdrop labelled "Dismiss".
+ * and closes in a portal, without animation, and has a backdrop labelled "Dismiss".
  */
 export function BottomSheetModal({ ref, onDismiss, children }: Props) {
   const [isPresented, setIsPresented] = useState(false);
@@ -25,9 +28,9 @@ export function BottomSheetModal({ ref, onDismiss, children }: Props) {
     return null;
   }
   return (
-    <>
+    <Portal>
       <Pressable role="button" aria-label="Dismiss" onPress={dismiss} />
       {children}
-    </>
+    </Portal>
   );
 }

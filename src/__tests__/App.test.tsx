@@ -1,6 +1,9 @@
-import { screen } from '@testing-library/react-native';
-import { createProfile, server } from 'dev/testing';
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { createFakeServices, createProfile, server } from 'dev/testing';
 import { renderApp } from 'dev/testing/renderApp';
+import { Appearance } from 'react-native';
+import { App } from '@/App';
+import { writeEntry } from '@/services/storage/entries';
 
 function findSelectedTab(name: RegExp) {
   return screen.findByRole('tab', { name, selected: true });
@@ -20,6 +23,39 @@ describe('App', () => {
     await renderApp({ services });
 
     expect(await findSelectedTab(/Guide/)).toBeOnTheScreen();
+  });
+
+  it('offers a retry in place of the splash screen when storage cannot be read', async () => {
+    const services = createFakeServices();
+    const getItem = jest.spyOn(services.keyValueStorage, 'getItem');
+    getItem.mockRejectedValue(new Error('disk I/O error'));
+    await render(<App services={services} />);
+    const retryButton = await screen.findByRole('button', { name: 'Try again' });
+    expect(services.splash.hide).toHaveBeenCalled();
+
+    getItem.mockRestore();
+    await userEvent.press(retryButton);
+
+    expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+  });
+
+  it('opens on the bundled guide when the stored one is damaged', async () => {
+    const services = createFakeServices();
+    await services.keyValueStorage.setItem('guide', '{"version":');
+
+    await renderApp({ services, signedInAs: 'guest' });
+
+    expect(await findSelectedTab(/Guide/)).toBeOnTheScreen();
+  });
+
+  it('applies the appearance setting to native controls', async () => {
+    const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+    const services = createFakeServices();
+    await writeEntry(services.keyValueStorage, 'settings', { appearance: 'dark' });
+
+    await renderApp({ services });
+
+    expect(setColorScheme).toHaveBeenLastCalledWith('dark');
   });
 
   it('opens the screen of the link that launched it', async () => {

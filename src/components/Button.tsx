@@ -18,6 +18,8 @@ const VARIANTS = {
 
 export interface ButtonProps {
   label: string;
+  /** What a screen reader says, where `label` alone is unclear. */
+  accessibilityLabel?: string;
   onPress(): void;
   variant?: keyof typeof VARIANTS;
   icon?: LucideIcon;
@@ -28,6 +30,7 @@ export interface ButtonProps {
 
 export function Button({
   label,
+  accessibilityLabel,
   onPress,
   variant = 'primary',
   icon,
@@ -39,6 +42,7 @@ export function Button({
   const { foreground, background, border } = VARIANTS[variant];
   return (
     <Touchable
+      aria-label={accessibilityLabel}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}

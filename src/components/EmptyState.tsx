@@ -32,6 +32,8 @@ export function EmptyState({
   const styles = useStyles();
   return (
     <ScrollView
+      // Inside a list, a bounce would take the drag from that list's pull to refresh.
+      alwaysBounceVertical={refreshControl !== undefined}
       refreshControl={refreshControl}
 
       keyboardShouldPersistTaps="handled"

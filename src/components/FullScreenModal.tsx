@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useCloseOnBlur } from '@/hooks/useCloseOnBlur';
 import { NavigationBar } from './NavigationBar';
 import { Screen } from './Screen';
 
@@ -20,6 +21,7 @@ export function FullScreenModal({
   children,
 }: FullScreenModalProps) {
   const isMotionReduced = useReducedMotion();
+  useCloseOnBlur(isOpen, onClose);
   return (
     <Modal
       aria-label={title}

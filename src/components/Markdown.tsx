@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import MarkdownDisplay, { MarkdownIt, type RenderFunction } from 'react-native-markdown-display';
-import { useServices } from '@/hooks/useRuntime';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { createStylesHook, fonts, spacing, typography } from '@/theme';
 
 // Raw HTML is off by default. Images would load from hosts outside the backend.
@@ -20,11 +20,11 @@ interface MarkdownProps {
 }
 
 export function Markdown({ children }: MarkdownProps) {
-  const { links } = useServices();
+  const openUrl = useOpenUrl();
 
   function openLink(url: string): boolean {
     if (/^https?:\/\//.test(url)) {
-      links.openUrl(url);
+      openUrl(url);
     }
     // False stops the library from opening the URL itself.
     return false;

@@ -7,8 +7,10 @@ import {
 import { useEffect, useRef, type PropsWithChildren } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCloseOnBlur } from '@/hooks/useCloseOnBlur';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { createStylesHook, radius, spacing } from '@/theme';
+import { useRegisterOpenSheet } from './SheetProvider';
 import { Text } from './Text';
 
 interface SheetProps extends PropsWithChildren {
@@ -41,6 +43,8 @@ export function Sheet({ isOpen, onClose, title, isTitleHidden = false, children 
     isPresented.current = isOpen;
   }, [isOpen]);
   useHardwareBack(isOpen, onClose);
+  useCloseOnBlur(isOpen, onClose);
+  useRegisterOpenSheet(isOpen);
 
   function handleDismiss(): void {
     if (isPresented.current) {

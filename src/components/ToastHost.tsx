@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
@@ -29,28 +29,28 @@ export function ToastHost() {
     }
   }, [toast, hideToast]);
 
-  if (!toast) {
-    return null;
-  }
+  // KeyboardAvoidingView stays mounted, because it ignores a keyboard that is already open.
   return (
-    <Animated.View
-      entering={FadeInDown}
-      exiting={FadeOut}
-      style={[styles.toast, { bottom: bottom + FLOATING_CARD_OFFSET }]}>
-      <Icon icon={ICONS[toast.kind]} color="background" />
-      <Text role="alert" aria-live="polite" color="background" style={styles.message}>
-        {toast.message}
-      </Text>
-    </Animated.View>
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.host]}>
+      {toast && (
+        <Animated.View
+          entering={FadeInDown}
+          exiting={FadeOut}
+          style={[styles.toast, { marginBottom: bottom + FLOATING_CARD_OFFSET }]}>
+          <Icon icon={ICONS[toast.kind]} color="background" />
+          <Text role="alert" aria-live="polite" color="background" style={styles.message}>
+            {toast.message}
+          </Text>
+        </Animated.View>
+      )}
+    </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
+    host: { justifyContent: 'flex-end', paddingHorizontal: spacing.lg, pointerEvents: 'none' },
     toast: {
-      position: 'absolute',
-      right: spacing.lg,
-      left: spacing.lg,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
@@ -59,7 +59,6 @@ const useStyles = createStylesHook(colors =>
       backgroundColor: colors.text,
       borderRadius: radius.card,
       boxShadow: '0 6px 20px rgba(2, 6, 23, 0.25)',
-      pointerEvents: 'none',
     },
     message: { flex: 1 },
   })

@@ -1,11 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
-/** While `isEnabled`, Android Back calls `onBack` in place of leaving the screen. */
+/** While `isEnabled` and the screen is in front, Android Back calls `onBack` and does not leave. */
 export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
+  const isFocused = useIsFocused();
   const handleBack = useEffectEvent(onBack);
   useEffect(() => {
-    if (!isEnabled || Platform.OS !== 'android') {
+    if (!isEnabled || !isFocused || Platform.OS !== 'android') {
       return;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -13,5 +15,5 @@ export function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled]);
+  }, [isEnabled, isFocused]);
 }

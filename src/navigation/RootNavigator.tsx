@@ -24,8 +24,11 @@ import type { RootStackParamList } from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
-/** Not a native modal, which on iOS would cover the sheets and toasts. */
-const SLIDE_UP_OPTIONS = { animation: 'slide_from_bottom' } as const;
+/**
+ * Not a native modal, which on iOS would cover the sheets and toasts. The back swipe is off: from
+ * iOS 26 it starts anywhere on the screen, and would compete with dragging a crop.
+ */
+const SLIDE_UP_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false } as const;
 
 export function RootNavigator() {
   const isSignedIn = useProfileId() !== null;

@@ -5,7 +5,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -25,7 +25,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   return (
     <View
-      role="tablist"
+      // VoiceOver has no tab roles. It announces the children of a `tabbar` as tabs.
+      {...(Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' })}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.xs) }]}>
       {state.routes.map((route, index) => {
         const { label, icon } = TABS[route.name as keyof MainTabParamList];

@@ -58,6 +58,12 @@ describe('ConfirmSheet', () => {
     expect(screen.queryByText(TITLE)).toBeNull();
   });
 
+  it('hides the screen below it from screen readers', async () => {
+    await openSheet();
+
+    expect(screen.queryByRole('button', { name: 'Open' })).toBeNull();
+  });
+
   it('opens again after the user has dismissed it', async () => {
     const { pressButton } = await openSheet();
     await pressButton('Dismiss');

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createProfile, renderComponent } from 'dev/testing';
 import { renderApp } from 'dev/testing/renderApp';
 import { Text } from '@/components/Text';
@@ -29,6 +29,21 @@ describe('a link at cold start', () => {
     await user.press(await screen.findByRole('button', { name: 'Back' }));
 
     expect(await screen.findByRole('heading', { name: 'Guide' })).toBeOnTheScreen();
+  });
+});
+
+describe('a link while the app is open', () => {
+  it('closes the sheet that would cover its screen', async () => {
+    const { services, user } = await renderApp({
+      signedInAs: createProfile(),
+      initialUrl: 'skyfolio://profile',
+    });
+    await user.press(await screen.findByRole('button', { name: 'Sign out' }));
+
+    await act(() => services.links.emitUrl('skyfolio://guide/lenticularis'));
+
+    expect(await screen.findByRole('button', { name: 'Spot this' })).toBeOnTheScreen();
+    expect(screen.queryByText('Sign out?')).toBeNull();
   });
 });
 

@@ -11,7 +11,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Photo } from '@/components/Photo';
 import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
+import { TextField, type TextFieldProps } from '@/components/TextField';
 import { useVerifyMembershipMutation } from '@/hooks/useAccount';
 import { useServices, useShowToast } from '@/hooks/useRuntime';
 import { hasErrorCode } from '@/services/api/errors';
@@ -31,8 +31,12 @@ function getRefusalMessage(error: unknown, supportEmail: string): string | undef
   return undefined;
 }
 
+interface MembershipCardProps {
+  fieldProps: Pick<TextFieldProps, 'onFocus' | 'onBlur'>;
+}
+
 /** The locked card that a non-member sees in place of the daily feature. */
-export function MembershipCard() {
+export function MembershipCard({ fieldProps }: MembershipCardProps) {
   const { config, haptics } = useServices();
   const showToast = useShowToast();
   const verifyMembership = useVerifyMembershipMutation(() => {
@@ -64,6 +68,7 @@ export function MembershipCard() {
           name="memberNumber"
           render={({ field, fieldState }) => (
             <TextField
+              {...fieldProps}
               label="Membership number"
               placeholder="As on your card"
               icon={IdCard}

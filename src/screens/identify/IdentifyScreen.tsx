@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
@@ -20,8 +19,7 @@ export function IdentifyScreen({ navigation }: RootScreenProps<'Identify'>) {
   const identification = useIdentification(null);
   const { question, questionNumber, canGoBack } = identification;
   const [isBrowsingAll, setIsBrowsingAll] = useState(false);
-  const isFocused = useIsFocused();
-  useHardwareBack(isFocused, goBack);
+  useHardwareBack(true, goBack);
 
   function goBack(): void {
     if (isBrowsingAll) {

@@ -17,9 +17,11 @@ export function DateTimePicker({ mode, label, value, maximumDate, onChange }: Da
     onValueChange: (_event: unknown, date: Date) => onChange(date),
   };
   if (Platform.OS === 'android') {
+    const valueText = format(value, FORMATS_BY_MODE[mode]);
     return (
       <Button
-        label={format(value, FORMATS_BY_MODE[mode])}
+        label={valueText}
+        accessibilityLabel={`${label}, ${valueText}`}
         variant="tinted"
         onPress={() => DateTimePickerAndroid.open(options)}
       />
@@ -28,7 +30,8 @@ export function DateTimePicker({ mode, label, value, maximumDate, onChange }: Da
   return (
     <SystemPicker
       {...options}
-      aria-label={label}
+      // Only React Native's own components translate `aria-label`.
+      accessibilityLabel={label}
       display="compact"
       accentColor={colors.accent}
       themeVariant={isDark ? 'dark' : 'light'}

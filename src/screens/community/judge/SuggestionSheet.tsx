@@ -34,7 +34,7 @@ export function SuggestionSheet({
 
   return (
     <>
-      <Sheet isOpen={isOpen} onClose={onClose} title="What does it look like?">
+      <Sheet isOpen={isOpen && !isBrowsing} onClose={onClose} title="What does it look like?">
         <SheetContent>
           {similarTypes.map(type => (
             <TypeRow
