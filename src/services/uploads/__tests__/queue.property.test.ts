@@ -3,6 +3,11 @@ import { server } from 'dev/testing';
 import { DELETE_ROUTE, enqueueSpotting, MEDIA_ROUTE, PUT_ROUTE } from './fixtures';
 import { SimulatedPhone } from './SimulatedPhone';
 
+const faultArbitrary = fc.oneof(
+  { arbitrary: fc.constant({ type: 'lose_response' }), weight: 2 },
+  fc.constantFrom({ type: 'refuse' }, { type: 'fail', status: 500 }, { type: 'fail', status: 429 })
+);
+
 const stepArbitrary = fc.record({
   action: fc.constantFrom(
     'save',
@@ -15,15 +20,13 @@ const stepArbitrary = fc.record({
   ),
   itemIndex: fc.nat(3),
   isOnline: fc.constantFrom(true, true, true, false),
-  faultRoute: fc.constantFrom(PUT_ROUTE, MEDIA_ROUTE, DELETE_ROUTE),
-  fault: fc.constantFrom(
-    null,
-    { type: 'lose_response' },
-    { type: 'refuse' },
-    { type: 'fail', status: 500 },
-    { type: 'fail', status: 429 }
+  putFault: fc.oneof({ arbitrary: fc.constant(null), weight: 4 }, faultArbitrary),
+  mediaFault: fc.oneof(fc.constant(null), { arbitrary: faultArbitrary, weight: 4 }),
+  deleteFault: fc.oneof(fc.constant(null), faultArbitrary),
+  crashCallCount: fc.oneof(
+    { arbitrary: fc.constant(null), weight: 2 },
+    fc.integer({ min: 1, max: 8 })
   ),
-  crashCallCount: fc.option(fc.integer({ min: 1, max: 8 }), { freq: 2 }),
 });
 
 type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
@@ -68,8 +71,14 @@ async function runStep(phone: SimulatedPhone, step: Step, expected: Expectations
 
   phone.isOnline = step.isOnline;
   server.clearFaults();
-  if (step.fault) {
-    server.setFault(step.faultRoute, { ...step.fault, count: 1 });
+  for (const [route, fault] of [
+    [PUT_ROUTE, step.putFault],
+    [MEDIA_ROUTE, step.mediaFault],
+    [DELETE_ROUTE, step.deleteFault],
+  ] as const) {
+    if (fault) {
+      server.setFault(route, { ...fault, count: 1 });
+    }
   }
   if (step.action === 'relaunch') {
     await phone.relaunchApp();
@@ -87,7 +96,7 @@ function countPublished(spottingId: string): number {
 describe('the upload queue under random faults, crashes and deletions', () => {
   it('leaves each saved spotting on the backend once or on the device, and no deleted one', async () => {
     const property = fc.asyncProperty(
-      fc.array(stepArbitrary, { minLength: 6, maxLength: 16 }),
+      fc.array(stepArbitrary, { minLength: 16, maxLength: 24 }),
       async steps => {
         const phone = new SimulatedPhone();
         const expected: Expectations = { savedIds: new Set(), deletedIds: new Set() };
@@ -114,6 +123,6 @@ describe('the upload queue under random faults, crashes and deletions', () => {
       }
     );
 
-    await fc.assert(property, { seed: 58, numRuns: 40 });
+    await fc.assert(property, { seed: 58, numRuns: 50 });
   });
 });
