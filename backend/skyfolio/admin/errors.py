@@ -5,10 +5,9 @@ import logging
 from flask import Blueprint, render_template
 from flask.typing import ResponseReturnValue
 from flask_wtf.csrf import CSRFError
-from redis import RedisError
-from sqlalchemy import exc
 from werkzeug.exceptions import HTTPException
 
+from skyfolio.core.error_handlers import UNAVAILABLE_SERVICE_ERRORS
 from skyfolio.core.errors import ApiError
 
 logger = logging.getLogger(__name__)
@@ -37,5 +36,5 @@ def register_error_handlers(blueprint: Blueprint) -> None:
     blueprint.register_error_handler(CSRFError, lambda _: render_error(400, CSRF_TEXT))
     blueprint.register_error_handler(HTTPException, lambda error: render_error(error.code))
     blueprint.register_error_handler(ApiError, lambda error: render_error(error.status_code))
-    for error_class in (exc.OperationalError, exc.TimeoutError, RedisError):
+    for error_class in UNAVAILABLE_SERVICE_ERRORS:
         blueprint.register_error_handler(error_class, handle_unavailable_service)

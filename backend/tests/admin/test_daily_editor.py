@@ -145,3 +145,12 @@ def test_editor_warns_while_reports_hide_the_photo(console):
     feature = create_daily_feature(create_reusable_spotting(hidden_at=get_current_time()))
 
     assert "reports have hidden its photo" in console.get(f"/admin/daily/{feature.id}").text
+
+
+@pytest.mark.parametrize("quotation", ["“Look up,” she said", '"Rain" or "shine"'])
+def test_quotation_marks_that_do_not_enclose_the_text_are_kept(console, quotation):
+    feature = create_daily_feature()
+
+    console.post(f"/admin/daily/{feature.id}", **TEXT | {"quote_text": quotation})
+
+    assert feature.quote_text == quotation

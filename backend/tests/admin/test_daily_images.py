@@ -44,9 +44,10 @@ def test_png_mode_keeps_its_appearance(mode, color, expected_level):
         (b"", "JPEG, PNG or WebP"),
         (create_image(image_format="GIF"), "JPEG, PNG or WebP"),
         (create_image((640, 480))[:-2000], "damaged"),
+        (create_image(exif=b"Exif\0\0II*\0", dpi=(72, 72)), "damaged"),
         (encode_png(Image.new("1", (9000, 8000))), "megapixels"),
     ],
-    ids=["empty", "gif", "truncated", "oversized"],
+    ids=["empty", "gif", "truncated", "truncated_exif", "oversized"],
 )
 def test_unusable_file_names_the_cause(content, expected_message):
     with pytest.raises(ImageFileError, match=expected_message):

@@ -1,5 +1,3 @@
-import re
-
 import pytest
 
 from skyfolio.admin.models import Curator
@@ -11,6 +9,7 @@ from tests.admin.support import (
     list_audit_actions,
 )
 from tests.support.factories import count_rows
+from tests.support.mail import find_code
 
 
 @pytest.fixture
@@ -18,15 +17,11 @@ def guest(client):
     return ConsoleClient(client)
 
 
-def get_code(outbox):
-    return re.search(r"\d{6}", outbox[-1].body)[0]
-
-
 def test_code_signs_curator_in_and_returns_to_requested_page(guest, curator, outbox):
     guest.get("/admin/guide?q=cum")
     guest.post("/admin/sign-in", email=" Curator@Example.com ")
 
-    response = guest.post("/admin/sign-in/code", code=get_code(outbox))
+    response = guest.post("/admin/sign-in/code", code=find_code(outbox[-1]))
 
     assert response.request.full_path == "/admin/guide?q=cum"
 
@@ -43,14 +38,14 @@ def test_app_code_is_refused(guest, client, curator, outbox):
     client.post("/auth/code", json={"email": "someone@example.com"})
     create_curator("someone@example.com")
 
-    assert "Code not valid" in guest.post("/admin/sign-in/code", code=get_code(outbox)).text
+    assert "Code not valid" in guest.post("/admin/sign-in/code", code=find_code(outbox[-1])).text
 
 
 def test_code_of_removed_curator_is_refused(guest, curator, outbox):
     guest.post("/admin/sign-in", email=curator.email)
     db.session.delete(curator)
 
-    assert "Code not valid" in guest.post("/admin/sign-in/code", code=get_code(outbox)).text
+    assert "Code not valid" in guest.post("/admin/sign-in/code", code=find_code(outbox[-1])).text
 
 
 def test_rate_limit_is_shown_beside_the_field(guest, settings):

@@ -3,12 +3,11 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import event
 
 from skyfolio.core.clock import get_current_time
-from skyfolio.core.database import db
 from skyfolio.moderation.service import block_profile
 from tests.support.actions import create_decided_spotting
+from tests.support.client import count_statements
 from tests.support.factories import (
     create_daily_feature,
     create_member,
@@ -47,18 +46,6 @@ def add_item_to_every_list(profile, type_id, age_days):
     )
     create_reference_photo(judged)
     create_daily_feature(judged, publish_date=get_current_time().date() - timedelta(days=age_days))
-
-
-def count_statements(client, url):
-    statements = []
-
-    def record_statement(connection, cursor, statement, *_):
-        statements.append(statement)
-
-    event.listen(db.engine, "before_cursor_execute", record_statement)
-    assert client.get(url).status_code == 200
-    event.remove(db.engine, "before_cursor_execute", record_statement)
-    return len(statements)
 
 
 def test_statement_count_is_constant_and_at_most_four(profile_client, profile):

@@ -1,4 +1,5 @@
 from flask.testing import FlaskClient
+from sqlalchemy import event
 
 from skyfolio.core.database import db
 
@@ -21,3 +22,15 @@ class IsolatedClient(FlaskClient):
 def get_error(response):
     """Return the status and the error code of `response`, for one comparison."""
     return response.status_code, response.json.get("code")
+
+
+def count_statements(client, url):
+    statements = []
+
+    def record_statement(connection, cursor, statement, *_):
+        statements.append(statement)
+
+    event.listen(db.engine, "before_cursor_execute", record_statement)
+    assert client.get(url).status_code == 200
+    event.remove(db.engine, "before_cursor_execute", record_statement)
+    return len(statements)

@@ -1,3 +1,4 @@
+import re
 import uuid
 
 from PIL.Image import Image
@@ -25,6 +26,7 @@ MAX_IMAGE_MEGABYTES = 25
 MAX_NAME_LENGTH = 120
 MAX_CAPTION_LENGTH = 3000
 MAX_QUOTATION_LENGTH = 500
+ENCLOSED_QUOTATION_PATTERN = re.compile(r'^["“]([^"“”]+)["”]$')
 UNAVAILABLE_SPOTTING_MESSAGE = "That spotting is no longer available. Choose another photo."
 
 
@@ -120,7 +122,7 @@ class FeatureForm(ConsoleForm):
         return FeatureText(
             photographer_name=self.photographer_name.data,
             caption=self.caption.data,
-            quote_text=self.quote_text.data.strip('"“”'),
+            quote_text=ENCLOSED_QUOTATION_PATTERN.sub(r"\1", self.quote_text.data),
             quote_source=self.quote_source.data,
             art_title=self.art_title.data or None,
             art_artist=self.art_artist.data or None,

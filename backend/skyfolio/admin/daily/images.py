@@ -1,6 +1,7 @@
 """Decodes the photos and artworks that curators upload."""
 
 import io
+import struct
 
 from PIL import Image, ImageOps, UnidentifiedImageError
 
@@ -28,7 +29,7 @@ def decode_image(content: bytes) -> Image.Image:
         raise ImageFileError(PIXEL_COUNT_MESSAGE) from error
     except UnidentifiedImageError as error:
         raise ImageFileError("This isn’t a JPEG, PNG or WebP file. Export it as a JPEG.") from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except (OSError, SyntaxError, ValueError, struct.error) as error:
         raise ImageFileError("This image file is damaged. Export it again.") from error
     return decoded
 
