@@ -19,10 +19,11 @@ TYPE_IDS_BY_MODULE: dict[str, tuple[str, ...]] = {
     "summit": ("cap-cloud", "banner-cloud"),
     "veil": ("pileus", "velum"),
     "wave": ("fluctus", "asperitas", "horseshoe-vortex"),
-    "sheet": ("stratus", "altostratus", "nimbostratus", "cirrostratus", "fog", "pannus"),
+    "sheet": ("stratus", "altostratus", "nimbostratus", "cirrostratus", "fog"),
     "cellular": ("stratocumulus", "altocumulus", "cirrocumulus", "undulatus", "radiatus", "duplicatus"),
     "perforated": ("lacunosus", "cavum", "distrail"),
-    "fibrous": ("cirrus", "uncinus", "fibratus", "virga", "contrail", "noctilucent"),
+    "fibrous": ("cirrus", "uncinus", "fibratus", "contrail", "noctilucent"),
+    "precipitation": ("virga", "pannus"),
     "halo": (
         "22-degree-halo",
         "sundog",

@@ -81,14 +81,18 @@ def render_radiatus(context: SceneContext) -> FloatArray:
     """Parallel bands along the line of sight, which perspective makes converge."""
     rng = context.rng
     view = context.create_view(
-        lighting=lighting.MORNING, field_of_view_deg=80, sun_azimuth_deg=-85, sun_elevation_deg=30
+        lighting=lighting.MORNING, field_of_view_deg=72, sun_azimuth_deg=-60, sun_elevation_deg=20
     )
-    across, along = get_plane_position(view, 4.0, 3.0)
-    phase = across / 2.7 + 0.16 * sample_noise(rng, across / 5.0, along / 70.0, 2.2)
-    bands = 0.52 * np.cos(2.0 * np.pi * phase) * smoothstep(160.0, 50.0, np.hypot(across, along))
-    thickness = 0.12 + 0.11 * create_cells(rng, 90) + 0.13 * create_patches(rng, 8)
-    slab = Slab(thickness, 22.0, 4.0, 0.13, 3.0, 0.2, 0.11, edge_softness=1.4, visibility_km=70.0)
-    return draw_landscape(draw_slab(render_sky(view), view, slab, rng, bands), view, Landscape.DESERT, rng)
+    across, along = get_plane_position(view, 4.0, 17.0)
+    phase = across / 3.6 + 0.2 * sample_noise(rng, across / 9.0, along / 200.0, 2.6)
+    phase += 0.06 * sample_noise(rng, across / 3.0, along / 7.0)
+    bands = 0.36 * np.cos(2.0 * np.pi * phase) + 0.14 * sample_noise(rng, across / 5.0, along / 30.0)
+    # The bands end before their vanishing point.
+    bands -= smoothstep(25.0, 90.0, np.hypot(across, along))
+    thickness = 0.2 + 0.1 * create_cells(rng, 60) + 0.13 * create_patches(rng, 8)
+    slab = Slab(thickness, 22.0, 4.0, 0.24, 5.0, 0.2, 0.11, edge_softness=1.4, visibility_km=55.0)
+    sky = draw_ice_cloud(render_sky(view), view, 0.05 * create_veil(view, rng, 0.9, 17.0))
+    return draw_landscape(draw_slab(sky, view, slab, rng, bands), view, Landscape.DESERT, rng)
 
 
 def render_duplicatus(context: SceneContext) -> FloatArray:
@@ -97,21 +101,17 @@ def render_duplicatus(context: SceneContext) -> FloatArray:
     view = context.create_view(
         lighting=lighting.SUNSET, field_of_view_deg=60, sun_azimuth_deg=30, sun_elevation_deg=2
     )
-    upper = 0.27 + 0.22 * create_cells(rng, 80) + 0.1 * create_rolls(rng, -20, 26, 0.4)
-    upper += 0.15 * create_patches(rng, 3)
+    upper = 0.36 + 0.13 * create_cells(rng, 90) + 0.2 * create_rolls(rng, -34, 22, 0.4)
+    upper += 0.12 * create_patches(rng, 3)
     image = draw_slab(
         render_sky(view),
         view,
-        Slab(upper, 28.0, 5.5, 0.1, 1.4, 0.16, edge_softness=0.9, visibility_km=70.0),
+        Slab(upper, 28.0, 5.5, 0.1, 1.4, 0.16, edge_softness=1.2, visibility_km=70.0, brightness=1.5),
         rng,
     )
-    shaded_view = replace(view, lighting=replace(view.lighting, sunlight=np.array([0.11, 0.05, 0.04])))
-    lower = 0.05 + 0.17 * create_cells(rng, 50) + 0.1 * create_patches(rng, 6)
-    x, y = view.screen_position
-    sheets = np.cos(
-        26.0 * np.log(np.maximum(y + 0.5 + 0.16 * x, 0.05)) / 2.6 + 0.4 * sample_noise(rng, x, y * 2.0)
-    )
-    slab = Slab(lower, 16.0, 2.6, 0.12, 5.0, 0.15, detail_amplitude=0.12, edge_softness=0.8, brightness=0.85)
-    return draw_landscape(
-        draw_slab(image, shaded_view, slab, rng, 0.6 * sheets - 0.05), view, Landscape.TOWN, rng
-    )
+    shaded_light = replace(view.lighting, sunlight=np.array([0.16, 0.07, 0.05]))
+    lower = 0.06 + 0.17 * create_cells(rng, 34) + 0.26 * create_rolls(rng, 3, 4, 0.35)
+    lower += 0.2 * create_patches(rng, 6)
+    slab = Slab(lower, 16.0, 2.2, 0.2, 12.0, 0.15, detail_amplitude=0.1, edge_softness=0.6, brightness=0.7)
+    image = draw_slab(image, replace(view, lighting=shaded_light), slab, rng)
+    return draw_landscape(image, view, Landscape.SEA, rng)

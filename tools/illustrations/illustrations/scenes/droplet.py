@@ -40,13 +40,19 @@ def render_rainbow(context: SceneContext) -> FloatArray:
     rng = context.rng
     light = replace(lighting.STORM, sunlight=np.array([3.2, 2.6, 1.6]))
     view = context.create_view(
-        lighting=light, field_of_view_deg=66, sun_azimuth_deg=194, sun_elevation_deg=15, horizon_fraction=0.15
+        lighting=lighting.GOLDEN if context.variant else light,
+        field_of_view_deg=34 if context.variant else 66,
+        sun_azimuth_deg=216 if context.variant else 194,
+        sun_elevation_deg=8 if context.variant else 15,
+        horizon_fraction=0.15,
     )
     x, y = view.screen_position
     clouds = sample_plane_noise(view, rng, 1.3, exponent=2.1) * smoothstep(4.0, 30.0, view.elevation_deg)
     rain = sample_noise(rng, 4.0 * (x + 0.2 * y), 0.5 * y, 2.2) * smoothstep(35.0, 5.0, view.elevation_deg)
-    image = 1.35 * render_sky(view) * np.exp(0.24 * clouds + 0.08 * rain)[..., None]
-    image = draw_landscape(image, view, Landscape.HILLS, rng)
+    image = (
+        (0.5 if context.variant else 1.35) * render_sky(view) * np.exp(0.24 * clouds + 0.08 * rain)[..., None]
+    )
+    image = draw_landscape(image, view, Landscape.DESERT if context.variant else Landscape.HILLS, rng)
     profile = compute_bow_profile(260.0) + 0.16 * compute_bow_profile(260.0, reflection_count=2)
     bows = sample_profile(scale_saturation(profile, 1.25), ANGLES_DEG, 180.0 - view.sun_angle_deg)
     strength = smoothstep(-2.5, 1.5, view.elevation_deg) * np.exp(0.12 * rain - view.elevation_deg / 70.0)

@@ -10,8 +10,6 @@ from illustrations.land import Landscape, draw_landscape
 from illustrations.layers.aircraft import create_aircraft_mask
 from illustrations.layers.fibres import FibreCanvas, Trajectory, create_arc, create_sources, draw_ice_cloud
 from illustrations.layers.plane import create_veil, get_plane_position, rotate_coordinates, sample_plane_noise
-from illustrations.layers.slab import Slab, draw_slab
-from illustrations.layers.thickness import create_cells, create_patches
 from illustrations.noise import sample_noise
 from illustrations.sky import render_sky, render_stars
 from illustrations.view import SceneContext, View
@@ -87,29 +85,6 @@ def render_fibratus(context: SceneContext) -> FloatArray:
     return draw_landscape(draw_ice_cloud(render_sky(view), view, optical_depth), view, Landscape.SNOW, rng)
 
 
-def render_virga(context: SceneContext) -> FloatArray:
-    """Streaks that hang from small clouds and evaporate well above the ground."""
-    rng = context.rng
-    view = context.create_view(
-        lighting=lighting.GOLDEN, field_of_view_deg=50, sun_azimuth_deg=-65, sun_elevation_deg=14
-    )
-    x, y = view.screen_position
-    canvas = FibreCanvas(view, rng, 0.0022)
-    coverage = np.zeros_like(x)
-    clouds = [(-0.08, 0.25, 0.21), (0.28, 0.15, 0.17), (-0.4, 0.08, 0.13), (0.42, -0.08, 0.08)]
-    for centre_x, centre_y, size in clouds:
-        for offset_x, offset_y in rng.normal(0.0, (0.45 * size, 0.06 * size), (9, 2)):
-            distance = np.hypot(x - centre_x - offset_x, 2.0 * (y - centre_y - offset_y))
-            coverage += 0.45 * evaluate_gaussian(distance, 0.5 * size)
-        sources = create_sources(rng, 0.42 * size, 0.04 * size, 30) + np.array([centre_x, centre_y])
-        canvas.add_fibres(sources, create_arc(1.9 * size, 183.0, 0.45), 1.5 * size**2, 1.3)
-    image = draw_ice_cloud(render_sky(view), view, canvas.get_optical_depth(0.1), 0.85)
-    thickness = 0.1 * create_cells(rng, 50) + 0.15 * create_patches(rng, 14)
-    slab = Slab(thickness, 20.0, 4.0, 0.26, 4.0, 0.25, 0.1, edge_softness=1.2, visibility_km=90.0)
-    image = draw_slab(image, view, slab, rng, 1.5 * np.tanh(1.4 * coverage) - 0.7)
-    return draw_landscape(image, view, Landscape.DESERT, rng)
-
-
 def _create_trail(
     view: View, rng: np.random.Generator, head: tuple[float, float], heading_deg: float, initial_age: float
 ) -> FloatArray:
@@ -129,20 +104,25 @@ def _create_trail(
 def render_contrail(context: SceneContext) -> FloatArray:
     rng = context.rng
     view = context.create_view(
-        lighting=lighting.NOON,
+        lighting=lighting.SUNSET if context.variant else lighting.NOON,
         field_of_view_deg=62,
-        sun_azimuth_deg=-130,
-        sun_elevation_deg=35,
+        sun_azimuth_deg=-40 if context.variant else -130,
+        sun_elevation_deg=2 if context.variant else 35,
         horizon_fraction=0.06,
     )
     head, heading_deg = (0.24, 0.25), rng.uniform(56.0, 62.0)
+    if context.variant:
+        head, heading_deg = (-0.2, 0.22), -24.0
     optical_depth = _create_trail(view, rng, head, heading_deg, 0.0) + 0.01 * create_veil(view, rng, 1.0)
-    optical_depth += _create_trail(view, rng, (-0.2, 0.17), -58.0, 1.5)
-    optical_depth += 0.5 * _create_trail(view, rng, (0.1, -0.17), 98.0, 0.7)
+    if context.variant:
+        optical_depth += 0.06 * create_veil(view, rng, 1.2)
+    else:
+        optical_depth += _create_trail(view, rng, (-0.2, 0.17), -58.0, 1.5)
+        optical_depth += 0.5 * _create_trail(view, rng, (0.1, -0.17), 98.0, 0.7)
     optical_depth *= smoothstep(0.0, 10.0, view.elevation_deg)
     image = draw_ice_cloud(render_sky(view), view, optical_depth, 1.15)
     image = blend_layer(image, [0.9, 0.92, 0.98], create_aircraft_mask(view, head, heading_deg, 0.028))
-    return draw_landscape(image, view, Landscape.FOREST, rng)
+    return draw_landscape(image, view, Landscape.SEA if context.variant else Landscape.FOREST, rng)
 
 
 def render_noctilucent(context: SceneContext) -> FloatArray:

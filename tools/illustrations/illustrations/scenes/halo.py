@@ -30,31 +30,40 @@ def _render_halo_sky(
 
 def render_22_degree_halo(context: SceneContext) -> FloatArray:
     rng = context.rng
-    view = context.create_view(
-        lighting=lighting.NOON, field_of_view_deg=72, sun_azimuth_deg=0, sun_elevation_deg=46, pitch_deg=44
-    )
+    if context.variant:
+        view = context.create_view(
+            lighting=lighting.GOLDEN, field_of_view_deg=78, sun_azimuth_deg=7, sun_elevation_deg=24
+        )
+    else:
+        view = context.create_view(
+            lighting=lighting.NOON,
+            field_of_view_deg=72,
+            sun_azimuth_deg=0,
+            sun_elevation_deg=46,
+            pitch_deg=44,
+        )
     ring = scale_saturation(render_ring(view, rng), 1.4)
-    return draw_treetops(
-        _render_halo_sky(view, 0.55 * ring, create_veil(view, rng, 0.4), 0.06), view, rng, 0.2
-    )
+    image = _render_halo_sky(view, 0.55 * ring, create_veil(view, rng, 0.9 if context.variant else 0.4), 0.06)
+    if context.variant:
+        return draw_landscape(image, view, Landscape.MOUNTAINS, rng)
+    return draw_treetops(image, view, rng, 0.2)
 
 
 def render_sundog(context: SceneContext) -> FloatArray:
     rng = context.rng
     view = context.create_view(
-        lighting=lighting.MORNING,
-        field_of_view_deg=46,
-        sun_azimuth_deg=-13,
-        sun_elevation_deg=14,
+        lighting=lighting.GOLDEN if context.variant else lighting.MORNING,
+        field_of_view_deg=62 if context.variant else 46,
+        sun_azimuth_deg=0 if context.variant else -13,
+        sun_elevation_deg=9 if context.variant else 14,
         horizon_fraction=0.1,
     )
     sundogs = (
         render_arcs(view, create_plates(3.3), rng) * smoothstep(6.0, 20.0, view.sun_angle_deg)[..., None]
     )
     halos = 3.4 * scale_saturation(sundogs, 1.9) / view.lighting.sunlight + 0.05 * render_ring(view, rng)
-    return draw_landscape(
-        0.7 * _render_halo_sky(view, halos, create_veil(view, rng, 0.45)), view, Landscape.SNOW, rng
-    )
+    image = 0.7 * _render_halo_sky(view, halos, create_veil(view, rng, 0.45))
+    return draw_landscape(image, view, Landscape.LAKE if context.variant else Landscape.SNOW, rng)
 
 
 def render_circumzenithal_arc(context: SceneContext) -> FloatArray:

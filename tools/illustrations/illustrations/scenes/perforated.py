@@ -6,10 +6,10 @@ from illustrations import lighting
 from illustrations.arrays import FloatArray, evaluate_gaussian, smoothstep
 from illustrations.land import Landscape, draw_landscape
 from illustrations.layers.fibres import FibreCanvas, create_arc, create_sources, draw_ice_cloud
-from illustrations.layers.plane import get_plane_position
+from illustrations.layers.plane import create_veil, get_plane_position
 from illustrations.layers.slab import Slab, draw_slab
 from illustrations.layers.thickness import create_cells, create_holes, create_patches
-from illustrations.noise import sample_noise
+from illustrations.noise import sample_noise, sample_texture
 from illustrations.sky import render_sky
 from illustrations.view import SceneContext
 
@@ -26,15 +26,21 @@ def render_lacunosus(context: SceneContext) -> FloatArray:
     view = context.create_view(
         lighting=lighting.NOON,
         field_of_view_deg=76,
-        sun_azimuth_deg=100,
-        sun_elevation_deg=40,
+        sun_azimuth_deg=65,
+        sun_elevation_deg=25,
         horizon_fraction=0.04,
     )
-    thickness = 0.4 + 0.33 * create_holes(rng, 26) + 0.08 * create_patches(rng, 4)
-    slab = Slab(
-        thickness, 22.0, 4.5, 0.06, 1.4, 0.12, detail_amplitude=0.1, edge_softness=1.25, visibility_km=35.0
-    )
-    return draw_landscape(draw_slab(render_sky(view), view, slab, rng), view, Landscape.FOREST, rng)
+    # Large holes merge in places, and small ones perforate the strands between them.
+    net = 0.37 + 0.3 * create_holes(rng, 24) + 0.06 * create_holes(rng, 55)
+    net += 0.075 * create_patches(rng, 8) + 0.03 * create_cells(rng, 110)
+    v, u = np.indices(net.shape) / len(net)
+    thickness = sample_texture(net, u + 0.0016 * create_patches(rng, 9), v + 0.0016 * create_patches(rng, 9))
+    x, y = view.screen_position
+    patch = evaluate_gaussian(y - 0.16 + 0.22 * x + 0.03 * sample_noise(rng, 2.0 * x, 3.0 * y), 0.34)
+    slab = Slab(thickness, 22.0, 4.5, 0.09, 2.2, 0.14, detail_amplitude=0.1, edge_softness=1.6)
+    sky = draw_ice_cloud(render_sky(view), view, 0.04 * create_veil(view, rng, 0.9))
+    image = draw_slab(sky, view, slab, rng, -0.8 * smoothstep(0.75, 0.1, patch))
+    return draw_landscape(image, view, Landscape.FOREST, rng)
 
 
 def render_cavum(context: SceneContext) -> FloatArray:

@@ -16,8 +16,6 @@ from illustrations.arrays import (
 from illustrations.land import Landscape, Weather, draw_landscape
 from illustrations.layers.fibres import draw_ice_cloud
 from illustrations.layers.plane import create_veil, sample_plane_noise
-from illustrations.layers.slab import Slab, draw_slab
-from illustrations.layers.thickness import create_patches
 from illustrations.noise import sample_noise
 from illustrations.optics.halos import render_ring
 from illustrations.sky import render_sky, render_sun
@@ -127,21 +125,3 @@ def render_fog(context: SceneContext) -> FloatArray:
         Landscape.FOREST.value, observer_height_km=0.22, rolling_height_km=0.034, feature_size_km=2.2
     )
     return draw_landscape(image, view, ridges, rng, Weather(visibility_km=7.0, fog_top_km=0.058))
-
-
-def render_pannus(context: SceneContext) -> FloatArray:
-    """Dark, ragged shreds under a paler rain cloud."""
-    rng = context.rng
-    light = replace(lighting.OVERCAST, sunlight=np.full(3, 0.05), skylight=np.array([0.045, 0.058, 0.085]))
-    view = context.create_view(lighting=light, field_of_view_deg=52, sun_azimuth_deg=60, sun_elevation_deg=50)
-    image = sample_gradient(
-        view.elevation_deg, {0.0: "#c4c1b6", 8.0: "#a9adb0", 22.0: "#99a2ad", 40.0: "#828c9b"}
-    )
-    image *= np.exp(0.13 * sample_plane_noise(view, rng, 1.1, 1.5, 80.0, 2.1))[..., None]
-    thickness = -0.17 + 0.48 * create_patches(rng, 12, 1.75)
-    slab = Slab(
-        thickness, 7.0, 0.45, 0.06, 4.5, 0.1, detail_amplitude=0.3, edge_softness=0.9, visibility_km=5.5
-    )
-    return draw_landscape(
-        draw_slab(image, view, slab, rng), view, Landscape.HILLS, rng, Weather(visibility_km=14.0)
-    )

@@ -15,7 +15,7 @@ from illustrations.volume.grid import create_grid
 from illustrations.volume.heaps import build_heap
 from illustrations.volume.march import Scattering
 from illustrations.volume.medium import Surface
-from illustrations.volume.rain import draw_lightning, draw_rain
+from illustrations.volume.rain import draw_rain
 from illustrations.volume.renderer import Cloud, composite_cloud, render_cloud
 from illustrations.volume.spheres import Tower, rasterize_spheres
 from illustrations.volume.telephoto import compress_sky, raise_observer
@@ -31,7 +31,7 @@ def render_cumulonimbus(context: SceneContext) -> FloatArray:
         sun_elevation_deg=20,
     )
     grid = create_grid(
-        view, slope=(-0.3, 0.31), y_km=(35, 51), z_km=(1.1, 13.4), voxel_counts=(420, 190, 220)
+        view, slope=(-0.3, 0.31), y_km=(34, 51), z_km=(1.1, 13.8), voxel_counts=(420, 190, 220)
     )
     towers = [
         Tower(x_km=-2.4, y_km=42.0, top_km=12.9, radius_km=2.7, lean_km=0.9, taper=0.85),
@@ -48,14 +48,21 @@ def render_cumulonimbus(context: SceneContext) -> FloatArray:
         Tower(x_km=-11.0, y_km=41.5, top_km=3.0, radius_km=1.1),
     ]
     heap = build_heap(rng, grid, towers, base_km=1.5, scale_km=1.7, wispiness=0.04)
-    anvil = Anvil(x_km=0.0, y_km=43, top_km=12.5, radius_km=6.0, flare_height_km=5.0, downwind_stretch=1.9)
+    anvil = Anvil(
+        x_km=-0.6,
+        y_km=42,
+        top_km=12.4,
+        radius_km=5.7,
+        flare_height_km=6.0,
+        stem_fraction=0.47,
+        downwind_stretch=1.9,
+    )
     layer = render_cloud(view, add_anvil(rng, heap, anvil))
     sky = render_sky(view)
     rain_color = parse_color("#44536d")
     image = draw_rain(
         sky, view, rng, x_km=2.2, y_km=42, radius_km=6.5, top_km=1.7, color=rain_color, optical_depth=2.6
     )
-    image = draw_lightning(image, view, rng, x_km=2.4, y_km=42, top_km=1.7)
     albedo = 0.25 + 0.75 * smoothstep(1.2, 5.0, layer.height_km)[..., None]
     haze = blend_layer(sky, rain_color, 0.8 * smoothstep(6, 1.5, layer.height_km))
     image = composite_cloud(image, view, layer, visibility_km=130, haze=haze, albedo=albedo)
@@ -70,27 +77,35 @@ def render_incus(context: SceneContext) -> FloatArray:
     view = context.create_view(
         lighting=evening,
         field_of_view_deg=17,
-        sun_azimuth_deg=-112,
+        sun_azimuth_deg=-120,
         sun_elevation_deg=-2,
         horizon_fraction=0.1,
     )
     grid = create_grid(
-        view, slope=(-0.17, 0.18), y_km=(77, 103), z_km=(0.8, 14.2), voxel_counts=(420, 220, 210)
+        view, slope=(-0.17, 0.18), y_km=(77, 103), z_km=(0.8, 14.6), voxel_counts=(420, 220, 210)
     )
     towers = [
-        Tower(x_km=-3.6, y_km=89.0, top_km=13.2, radius_km=2.9, lean_km=1.2, taper=0.85),
-        Tower(x_km=0.0, y_km=90.0, top_km=10.0, radius_km=2.8, lean_km=0.8),
+        Tower(x_km=-3.6, y_km=89.0, top_km=13.0, radius_km=2.9, lean_km=1.2, taper=0.85),
+        Tower(x_km=-0.6, y_km=90.0, top_km=11.5, radius_km=2.6, lean_km=0.4),
         Tower(x_km=-5.6, y_km=87.5, top_km=7.4, radius_km=1.9),
         Tower(x_km=-1.4, y_km=86.0, top_km=6.2, radius_km=1.8),
         Tower(x_km=3.2, y_km=87.0, top_km=5.2, radius_km=1.9),
         Tower(x_km=-8.4, y_km=88.0, top_km=4.8, radius_km=1.7),
         Tower(x_km=6.2, y_km=88.0, top_km=3.8, radius_km=1.5),
         Tower(x_km=-11.2, y_km=88.0, top_km=3.4, radius_km=1.4),
-        Tower(x_km=8.8, y_km=85.0, top_km=3.1, radius_km=1.3),
-        Tower(x_km=11.0, y_km=85.0, top_km=2.4, radius_km=0.9),
+        Tower(x_km=7.8, y_km=85.0, top_km=3.1, radius_km=1.4),
+        Tower(x_km=9.5, y_km=85.0, top_km=2.4, radius_km=1.1),
     ]
     heap = build_heap(rng, grid, towers, base_km=1.2, scale_km=1.9, wispiness=0.05)
-    anvil = Anvil(x_km=-1.8, y_km=90, top_km=13, radius_km=10.3, flare_height_km=7, downwind_stretch=1.6)
+    anvil = Anvil(
+        x_km=-2.6,
+        y_km=90,
+        top_km=12.7,
+        radius_km=10.2,
+        flare_height_km=7.5,
+        stem_fraction=0.34,
+        downwind_stretch=1.7,
+    )
     layer = render_cloud(view, add_anvil(rng, heap, anvil))
     # The Earth's shadow rises through the storm, so the light is reddest at its foot.
     sunlight = blend_layer([0.9, 0.28, 0.17], [2.1, 1.2, 0.65], smoothstep(3, 13, layer.height_km))

@@ -11,7 +11,6 @@ from illustrations.sky import render_sky
 from illustrations.view import SceneContext, get_direction
 from illustrations.volume.fields import sample_billow_noise, sample_fractal_noise, sample_smooth_noise
 from illustrations.volume.grid import create_grid
-from illustrations.volume.lenses import Plate, build_lenses
 from illustrations.volume.march import Scattering
 from illustrations.volume.medium import Surface
 from illustrations.volume.mountain import Mountain, draw_mountain
@@ -29,54 +28,40 @@ def render_cap_cloud(context: SceneContext) -> FloatArray:
         horizon_fraction=0.1,
     )
 
-    def get_cone_height_km(x: FloatArray, y: FloatArray) -> FloatArray:
-        radius_km = np.hypot(x, y) + 1e-3
-        gullies = np.abs(sample_fractal_noise(rng, 2.2 * x / radius_km, 2.2 * y / radius_km, radius_km / 4))
-        return np.asarray(np.minimum(4.1 * np.exp(-radius_km / 3.4) - 0.5, 3.1) + 0.045 * gullies)
+    def get_massif_height_km(x: FloatArray, y: FloatArray) -> FloatArray:
+        radius_km = np.hypot(x + 0.3, y) + 0.12 * sample_smooth_noise(rng, x / 2.4, y / 2.4)
+        summit_km = np.minimum(3.9 * np.exp(-radius_km / 3.0) - 0.5, 2.85)
+        shoulder_km = 2.5 * np.exp(-np.hypot(x - 2.3, y + 0.8) / 2.6) - 0.5
+        return np.asarray(np.maximum(summit_km, shoulder_km))
 
-    volcano = Mountain(
-        get_cone_height_km,
+    massif = Mountain(
+        get_massif_height_km,
         distance_km=15,
         half_width_km=6.5,
-        roughness_km=0.03,
-        snow_line_km=1.45,
-        max_snow_slope=1.5,
+        roughness_km=0.095,
+        snow_line_km=1.0,
+        max_snow_slope=1.3,
     )
     sky = render_sky(view)
-    image, distance_km = draw_mountain(sky, view, volcano, rng, visibility_km=32)
+    image, distance_km = draw_mountain(sky, view, massif, rng, visibility_km=42)
     grid = create_grid(
-        view, slope=(-0.2, 0.22), y_km=(12.4, 17.6), z_km=(2, 4.2), voxel_counts=(300, 180, 165)
+        view, slope=(-0.22, 0.28), y_km=(12.2, 17.8), z_km=(1.5, 4.0), voxel_counts=(340, 180, 165)
     )
-    plates = [
-        Plate(
-            x_km=0.05,
-            y_km=15,
-            z_km=2.95,
-            radius_km=2.35,
-            half_thickness_km=0.34,
-            arch_km=0.6,
-            depth_ratio=0.85,
-        ),
-        Plate(
-            x_km=0.15,
-            y_km=15,
-            z_km=3.28,
-            radius_km=2.15,
-            half_thickness_km=0.27,
-            arch_km=0.6,
-            depth_ratio=0.85,
-        ),
-        Plate(
-            x_km=0.1,
-            y_km=15,
-            z_km=3.55,
-            radius_km=1.6,
-            half_thickness_km=0.18,
-            arch_km=0.45,
-            depth_ratio=0.85,
-        ),
-    ]
-    cap = build_lenses(rng, grid, plates, scale_km=0.22, extinction_per_km=13)
+    # The cloud follows streamlines that rise steeply upwind and sink slowly in the lee, where it frays.
+    x, y = grid.x_km + 0.3, grid.y_km - 14.75
+    lee_fraction = smoothstep(-0.8, 2.6, x)
+    squared_radius = (x / (2.1 + 1.1 * lee_fraction)) ** 2 + (y / 2.3) ** 2
+    height_km = grid.z_km - 1.95 - 1.05 * np.exp(-1.4 * squared_radius)
+    height_km += 0.025 * sample_smooth_noise(rng, x / 2, y / 2)
+    strata_km = 0.04 * sample_fractal_noise(rng, x / 4, y / 4, (height_km + grid.z_km) / 0.7)
+    cap = Cloud(
+        grid,
+        0.56 * (1 - squared_radius) - np.abs(height_km) + strata_km,
+        wispiness=0.15 + 0.6 * lee_fraction + 0.7 * smoothstep(0.1, -0.25, height_km),
+        crisp=Surface(11, 0.2, 0.006, (5.0, 3.0, 1.0)),
+        wispy=Surface(4, 0.3, 0.055, (3.2, 2.4, 1.4)),
+        scattering=Scattering(shadow_ratio=0.32, diffusion_ratio=0.2, diffuse_gain=0.4),
+    )
     layer = render_cloud(view, cap, max_distance_km=distance_km)
     image = composite_cloud(image, view, layer, visibility_km=90, haze=sky)
     return draw_landscape(image, view, raise_observer(Landscape.FOREST, 0.2), rng)

@@ -6,8 +6,17 @@ import numpy as np
 from scipy import ndimage
 
 from illustrations import lighting
-from illustrations.arrays import FloatArray, blend_layer, parse_color, sample_gradient, smoothstep
+from illustrations.arrays import (
+    FloatArray,
+    blend_layer,
+    evaluate_gaussian,
+    parse_color,
+    sample_gradient,
+    smoothstep,
+)
 from illustrations.land import Landscape, Weather, draw_landscape
+from illustrations.layers.fibres import draw_ice_cloud
+from illustrations.layers.plane import create_veil
 from illustrations.sky import render_sky
 from illustrations.view import SceneContext, get_direction
 from illustrations.volume.fields import sample_fractal_noise, sample_smooth_noise
@@ -39,17 +48,21 @@ def render_fluctus(context: SceneContext) -> FloatArray:
         sun_azimuth_deg=-60,
         sun_elevation_deg=7,
     )
-    distance_km, layer_height_km, km_per_radian = 14.0, 2.3, 0.195
+    distance_km, layer_height_km, km_per_radian = 14.0, 2.3, 0.17
     grid = create_grid(
         view, slope=(-0.3, 0.28), y_km=(13.3, 14.7), z_km=(1.2, 3.2), voxel_counts=(540, 66, 170)
     )
     # The section is extruded along the line of sight, so that the curls stay open.
     x_km = grid.x_km[:, :1] / grid.y_km[:, :1] * distance_km
     section_z_km = grid.z_km - layer_height_km - 0.035 * x_km
-    x = x_km / km_per_radian + 0.3 * sample_smooth_noise(rng, x_km / 4)
-    size = 1.2 - 0.04 * x_km**2
-    _, origin_z = _trace_shear_layer(x, section_z_km / km_per_radian / size, 4.1 + 0.3 * x_km)
-    is_cloud = ((origin_z < 0) & (section_z_km > -0.85 + 0.06 * sample_smooth_noise(rng, x_km / 3)))[:, 0]
+    # The billows grow from left to right, so each is at a later stage than its neighbour.
+    x = (x_km - 0.045 * x_km**2) / km_per_radian + 0.45 * sample_smooth_noise(rng, x_km / 3)
+    size = 0.5 + 0.95 * evaluate_gaussian(x_km - 0.5, 2.1)
+    z = section_z_km / km_per_radian / size + 0.09 * sample_fractal_noise(rng, x_km / 1.2, section_z_km / 0.8)
+    _, origin_z = _trace_shear_layer(x, z, 4.1 + 0.6 * x_km)
+    is_cloud = (
+        (origin_z < 0) & (section_z_km > -0.62 - 0.07 * x_km + 0.07 * sample_smooth_noise(rng, x_km / 3))
+    )[:, 0]
     spacing_km = (distance_km / grid.mapping.voxels_per_slope, 1 / grid.mapping.voxels_per_height_km)
     section_km = np.subtract(
         *(ndimage.distance_transform_edt(mask, spacing_km) for mask in (is_cloud, ~is_cloud))
@@ -75,7 +88,9 @@ def render_fluctus(context: SceneContext) -> FloatArray:
     layer = render_cloud(view, cloud, sun_direction=get_direction(-96, 24))
     above_layer_km = layer.height_km - layer_height_km - 0.035 * distance_km * view.directions[..., 0]
     sunlight = blend_layer([0.22, 0.12, 0.14], view.lighting.sunlight, smoothstep(-0.7, 0.35, above_layer_km))
-    image = composite_cloud(render_sky(view), view, layer, visibility_km=70, sunlight=sunlight)
+    streaks = create_veil(view, rng, 0.9, 80.0) * smoothstep(9, 4, view.elevation_deg)
+    sky = draw_ice_cloud(render_sky(view), view, 0.22 * streaks, 0.4)
+    image = composite_cloud(sky, view, layer, visibility_km=70, sunlight=sunlight)
     return draw_landscape(image, view, raise_observer(Landscape.FOREST, 0.25), rng, Weather(visibility_km=70))
 
 
@@ -129,26 +144,26 @@ def render_horseshoe_vortex(context: SceneContext) -> FloatArray:
     image = composite_cloud(sky, view, render_cloud(view, far_field), visibility_km=35)
 
     grid = create_grid(
-        view, slope=(-0.15, 0.15), y_km=(5.75, 6.25), z_km=(0.35, 1.6), voxel_counts=(260, 75, 200)
+        view, slope=(-0.15, 0.15), y_km=(5.75, 6.25), z_km=(0.3, 1.55), voxel_counts=(260, 75, 200)
     )
-    x = grid.x_km + 0.16 * (grid.z_km - 1.1) + 0.014 * sample_smooth_noise(rng, grid.z_km / 0.5, grid.x_km)
+    x = grid.x_km + 0.28 * (grid.z_km - 1.0) + 0.02 * sample_smooth_noise(rng, grid.z_km / 0.5, grid.x_km)
     y, z = grid.y_km - 6, (grid.z_km - 0.9) / 1.2
     arc_rad = np.arctan2(x, z)
-    radial_km = np.hypot(x, np.maximum(z, 0.45 * z)) - 0.37
-    leg_fraction = np.abs(arc_rad + 0.1) / 2.35
+    radial_km = np.hypot(x, np.maximum(z, 0.4 * z)) - 0.34
+    leg_fraction = np.abs(arc_rad + 0.05) / 2.55
     twist_rad = arc_rad * 5
     twisted_x = radial_km * np.cos(twist_rad) - y * np.sin(twist_rad)
     twisted_y = radial_km * np.sin(twist_rad) + y * np.cos(twist_rad)
     strands_km = 0.011 * sample_fractal_noise(rng, arc_rad * 1.1, twisted_x / 0.16, twisted_y / 0.16)
     cloud = Cloud(
         grid,
-        0.083 * (1 - leg_fraction**3)
+        (0.043 + 0.017 * evaluate_gaussian(arc_rad - 0.3, 0.9)) * (1 - leg_fraction**4)
         - 0.1 * smoothstep(0.85, 1.05, leg_fraction)
         - np.hypot(radial_km, y)
         + strands_km,
         wispiness=0.7 + 0.4 * leg_fraction,
-        crisp=Surface(110, 0.02, 0.008, (0.35, 0.35, 0.35)),
-        wispy=Surface(15, 0.075, 0.012, (0.45, 0.45, 0.45)),
+        crisp=Surface(70, 0.02, 0.008, (0.35, 0.35, 0.35)),
+        wispy=Surface(12, 0.07, 0.01, (0.3, 0.3, 0.3)),
         scattering=Scattering(shadow_ratio=0.25, diffusion_ratio=0.2),
     )
     image = composite_cloud(image, view, render_cloud(view, cloud), visibility_km=60)
