@@ -1,4 +1,4 @@
-import { useQuery, type QueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { fetchChangedGuide } from '@/services/api/guide';
 import type { FormationType, Guide } from '@/services/api/types';
@@ -36,11 +36,7 @@ export function useFormationType(typeId: string): FormationType {
   return useGuide().types.find(type => type.id === typeId) ?? { ...UNKNOWN_TYPE, id: typeId };
 }
 
-export function invalidateGuide(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: GUIDE_QUERY_KEY });
-}
-
-/** Refreshes the stored guide at launch, on return, on reconnect and after invalidation. */
+/** Refreshes the stored guide at launch, on return and on reconnect. */
 export function useGuideSync(): void {
   const { apiClient, guideStore } = useRuntime();
   useQuery({

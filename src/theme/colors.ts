@@ -4,7 +4,6 @@ const photoColors = {
   onOverlay: '#FFFFFF',
   night: '#020617',
   nightMuted: '#1E293B',
-  backdrop: 'rgba(2, 6, 23, 0.55)',
   starFill: '#FBBF24',
   agreeFill: '#16A34A',
   disagreeFill: '#DC2626',

@@ -9,7 +9,6 @@ export const CONTROL_HEIGHT = 52;
 /** Each value is both a file name (Android) and a PostScript name (iOS). */
 export const fonts = {
   regular: 'Inter-Regular',
-  medium: 'Inter-Medium',
   semibold: 'Inter-SemiBold',
   bold: 'Inter-Bold',
   serif: 'Newsreader-SemiBold',
