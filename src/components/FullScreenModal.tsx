@@ -9,6 +9,8 @@ interface FullScreenModalProps extends PropsWithChildren {
   isOpen: boolean;
   title: string;
   onClose(): void;
+  /** iOS only. Until this is called after a close, iOS refuses to present another modal. */
+  onDismiss?(): void;
   trailing?: ReactNode;
 }
 
@@ -17,6 +19,7 @@ export function FullScreenModal({
   isOpen,
   title,
   onClose,
+  onDismiss,
   trailing,
   children,
 }: FullScreenModalProps) {
@@ -29,6 +32,7 @@ export function FullScreenModal({
       animationType={isMotionReduced ? 'none' : 'slide'}
       navigationBarTranslucent
       statusBarTranslucent
+      onDismiss={onDismiss}
       onRequestClose={onClose}>
       <Screen>
         <NavigationBar title={title} leading="close" onLeadingPress={onClose} trailing={trailing} />

@@ -49,6 +49,8 @@ export function HeroScreen({ title, renderHero, action, footer, children }: Hero
         </View>
       )}
       <ScrollView
+        // It would otherwise take the first tap in a modal among its children to close the keyboard.
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={!footer && { paddingBottom: bottom }}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent: { contentOffset } }) =>

@@ -30,8 +30,17 @@ export function useSession<Selection>(selector: (state: SessionState) => Selecti
   return useStore(useRuntime().sessionStore, selector);
 }
 
+/** A change that cannot be stored shows an error, and lasts until the app closes. */
 export function useSettings(): SettingsState {
-  return useStore(useRuntime().settingsStore);
+  const { settings, updateSettings } = useStore(useRuntime().settingsStore);
+  const showToast = useShowToast();
+  return {
+    settings,
+    updateSettings: change =>
+      updateSettings(change).catch(() =>
+        showToast("Couldn't save that setting. Is your phone's storage full?", 'error')
+      ),
+  };
 }
 
 export function useShowToast(): ToastState['showToast'] {

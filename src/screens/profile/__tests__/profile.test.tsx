@@ -68,6 +68,15 @@ describe('settings', () => {
     ).toBeOnTheScreen();
   });
 
+  it('says so when a setting cannot be stored', async () => {
+    const { user, services } = await openProfile();
+    jest.spyOn(services.keyValueStorage, 'setItem').mockRejectedValue(new Error('disk is full'));
+
+    await user.press(await screen.findByRole('switch', { name: 'Vote outcomes', checked: true }));
+
+    expect(await screen.findByText(/Couldn't save that setting/)).toBeOnTheScreen();
+  });
+
   it('leads to the system settings when notifications are blocked', async () => {
     const services = createFakeServices();
     services.notifications.setPermission('blocked');
