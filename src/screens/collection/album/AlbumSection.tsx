@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/Text';
 import { useProfile } from '@/hooks/useProfile';
 import type { AlbumEntry, FormationType } from '@/services/api/types';
 import { spacing } from '@/theme';
+import { HeadingRow } from '../HeadingRow';
 import { useGridLayout } from '../useGridLayout';
 import { AlbumTile } from './AlbumTile';
 
@@ -20,14 +20,7 @@ export function AlbumSection({ title, types, entries }: AlbumSectionProps) {
   const collectedCount = types.filter(type => collectedTypeIds.includes(type.id)).length;
   return (
     <View>
-      <View style={styles.titleRow}>
-        <Text role="heading" variant="section">
-          {title}
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {collectedCount} of {types.length}
-        </Text>
-      </View>
+      <HeadingRow title={title} detail={`${collectedCount} of ${types.length}`} />
       <View style={styles.tiles}>
         {types.map(type => (
           <View
@@ -46,7 +39,6 @@ export function AlbumSection({ title, types, entries }: AlbumSectionProps) {
 }
 
 const styles = StyleSheet.create({
-  titleRow: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between' },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -TILE_PADDING },
   tile: { paddingHorizontal: TILE_PADDING, paddingTop: spacing.md },
 });

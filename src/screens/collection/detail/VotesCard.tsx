@@ -5,6 +5,7 @@ import { REQUIRED_VOTE_COUNT } from '@/config/constants';
 import type { Spotting } from '@/services/api/types';
 import { createStylesHook, radius, spacing } from '@/theme';
 import { formatCount } from '@/utils/text';
+import { HeadingRow } from '../HeadingRow';
 
 function describeVotes({ state, agreeCount, disagreeCount }: Spotting): string {
   if (state === 'confirmed') {
@@ -24,14 +25,11 @@ export function VotesCard({ spotting }: { spotting: Spotting }) {
   const { agreeCount, disagreeCount } = spotting;
   return (
     <Card style={styles.card}>
-      <View style={styles.titleRow}>
-        <Text role="heading" variant="bodyStrong">
-          Community votes
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {agreeCount} agree · {disagreeCount} disagree
-        </Text>
-      </View>
+      <HeadingRow
+        variant="bodyStrong"
+        title="Community votes"
+        detail={`${agreeCount} agree · ${disagreeCount} disagree`}
+      />
       <View aria-hidden style={styles.segments}>
         {Array.from({ length: REQUIRED_VOTE_COUNT }, (_, index) => (
           <View
@@ -54,13 +52,6 @@ export function VotesCard({ spotting }: { spotting: Spotting }) {
 const useStyles = createStylesHook(colors =>
   StyleSheet.create({
     card: { gap: 10 },
-    titleRow: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'baseline',
-      justifyContent: 'space-between',
-      columnGap: spacing.md,
-    },
     segments: { flexDirection: 'row', gap: spacing.xs },
     segment: { flex: 1, height: 8, backgroundColor: colors.border, borderRadius: radius.pill },
     agree: { backgroundColor: colors.agreeFill },

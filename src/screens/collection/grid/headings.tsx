@@ -6,6 +6,7 @@ import { useQueueState } from '@/hooks/useUploadQueue';
 import { hasExhaustedAttempts } from '@/services/uploads/queueItem';
 import { spacing } from '@/theme';
 import { formatMonth } from '@/utils/takenAt';
+import { HeadingRow } from '../HeadingRow';
 import { SupportHint } from '../SupportHint';
 import { CELL_PADDING } from './GridCell';
 
@@ -25,16 +26,14 @@ export function PendingHeading() {
   const canUpload = exhaustedItems.length < items.length;
   return (
     <View style={styles.heading}>
-      <View style={styles.titleRow}>
-        <Text role="heading" variant="section">
-          Pending uploads
-        </Text>
-        <Text variant="caption" color="textSecondary">
-          {progress
+      <HeadingRow
+        title="Pending uploads"
+        detail={
+          progress
             ? `Uploading ${progress.completedCount + 1} of ${progress.totalCount}`
-            : `${items.length} on this phone`}
-        </Text>
-      </View>
+            : `${items.length} on this phone`
+        }
+      />
       {progress && (
         <View style={styles.progress}>
           <ProgressBar
@@ -55,13 +54,6 @@ export function PendingHeading() {
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: CELL_PADDING, paddingTop: spacing.lg, paddingBottom: 6 },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
   // As tall as the caption that it replaces.
   progress: { paddingVertical: 6 },
   hint: { marginTop: spacing.sm },
