@@ -2,6 +2,7 @@
 
 import enum
 import uuid
+from contextlib import suppress
 from datetime import datetime
 from pathlib import Path
 from typing import Annotated, Any, ClassVar
@@ -11,6 +12,7 @@ from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import DateTime, Enum, MetaData, Text, func, make_url, select
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 from skyfolio.core.clock import get_current_time
@@ -70,7 +72,15 @@ def init_database(app: Flask, settings: Settings) -> None:
         },
     }
     db.init_app(app)
+    # Teardown functions run in reverse order, so this one precedes Flask-SQLAlchemy's own.
+    app.teardown_appcontext(close_session)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+
+
+def close_session(_error: BaseException | None) -> None:
+    """A rollback on a lost connection must not replace the finished response with a bare 500."""
+    with suppress(OperationalError):
+        db.session.close()
 
 
 def acquire_advisory_lock(name: str) -> None:

@@ -1,8 +1,10 @@
 from unittest.mock import Mock
 
 import pytest
+from sqlalchemy import func, select
 
 from skyfolio.app import create_app
+from skyfolio.core.database import db
 from skyfolio.core.errors import STATUS_BY_ERROR_CODE, ErrorCode
 from skyfolio.core.security import MAX_REQUEST_BYTES
 from tests.support.client import get_error
@@ -86,3 +88,15 @@ def test_clients_behind_trusted_proxy_have_separate_rate_limits(settings):
     ]
 
     assert statuses == [400, 400, 429]
+
+
+def test_response_survives_loss_of_connection_before_rollback(app, client, monkeypatch):
+    def terminate_own_connection():
+        backend_pid = db.session.scalar(select(func.pg_backend_pid()))
+        with db.engine.connect() as connection:
+            connection.execute(select(func.pg_terminate_backend(backend_pid, 60_000)))
+        return "done"
+
+    monkeypatch.setitem(app.view_functions, "health.get_liveness", terminate_own_connection)
+
+    assert client.get("/health").text == "done"
