@@ -16,7 +16,7 @@ def get_executor() -> ThreadPoolExecutor:
     return ThreadPoolExecutor(NATIVE_THREAD_COUNT)
 
 
-def run_cpu_bound(function: Callable[P, R], *args: P.args, **kwargs: P.kwargs) -> R:
+def run_in_native_thread(function: Callable[P, R], *args: P.args, **kwargs: P.kwargs) -> R:
     """Call `function` without stalling a gevent worker's other requests.
 
     Under gevent it runs on a native thread, which has no application context.

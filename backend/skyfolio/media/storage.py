@@ -10,9 +10,9 @@ from typing import IO, Literal, cast
 from botocore.exceptions import BotoCoreError
 from flask import Flask, current_app
 from fsspec.implementations.dirfs import DirFileSystem
-from fsspec.implementations.local import LocalFileSystem
 
 from skyfolio.core.errors import ApiError, ErrorCode
+from skyfolio.media.local import DurableFileSystem
 from skyfolio.media.s3 import S3FileSystem
 from skyfolio.settings import Settings
 
@@ -23,7 +23,7 @@ MediaCategory = Literal["spottings", "daily", "exports"]
 
 def init_media_storage(app: Flask, settings: Settings) -> None:
     is_s3 = settings.media_url.startswith("s3://")
-    file_system = S3FileSystem(settings) if is_s3 else LocalFileSystem(auto_mkdir=True)
+    file_system = S3FileSystem(settings) if is_s3 else DurableFileSystem(auto_mkdir=True)
     app.extensions["media_storage"] = DirFileSystem(settings.media_url, file_system)
 
 
@@ -72,7 +72,7 @@ def delete_media_file(key: str) -> None:
     file_system = get_file_system()
     with translate_storage_errors(), suppress(FileNotFoundError):
         file_system.rm_file(key)
-    if isinstance(file_system.fs, LocalFileSystem):
+    if isinstance(file_system.fs, DurableFileSystem):
         # Fails, as intended, until the record's last file is gone.
         with suppress(OSError):
             file_system.rmdir(key.rpartition("/")[0])

@@ -5,7 +5,7 @@ import uuid
 from sqlalchemy import select, update
 
 from skyfolio.core.database import db
-from skyfolio.core.threads import run_cpu_bound
+from skyfolio.core.threads import run_in_native_thread
 from skyfolio.media import images
 from skyfolio.media.service import discard_media_files, retain_media_files, stage_media_files
 from skyfolio.media.storage import create_media_key, read_media_file
@@ -28,10 +28,10 @@ def publish_spotting(
     image_key = create_media_key("spottings", spotting_id, "image.jpg")
     thumb_key = create_media_key("spottings", spotting_id, "thumb.jpg")
     content_by_key = {
-        image_key: run_cpu_bound(
+        image_key: run_in_native_thread(
             images.sanitize_jpeg, image, "image", images.MAX_IMAGE_EDGE_PX, images.MAX_IMAGE_BYTES
         ),
-        thumb_key: run_cpu_bound(
+        thumb_key: run_in_native_thread(
             images.sanitize_jpeg, thumb, "thumb", images.THUMB_EDGE_PX, images.MAX_THUMB_BYTES
         ),
     }

@@ -17,7 +17,7 @@ from skyfolio.admin.daily.images import ImageFileError, decode_image
 from skyfolio.admin.daily.queries import build_member_condition, get_earliest_publish_date
 from skyfolio.admin.forms import ConsoleForm, create_file_field, create_text_field
 from skyfolio.admin.queries import lock_reusable_spotting
-from skyfolio.core.threads import run_cpu_bound
+from skyfolio.core.threads import run_in_native_thread
 from skyfolio.daily.models import DailyFeature
 from skyfolio.daily.service import FeatureText
 from skyfolio.spottings.models import Spotting
@@ -39,7 +39,7 @@ def read_image(field: Field) -> Image | None:
     if not field.data or field.errors:
         return None
     try:
-        return run_cpu_bound(decode_image, field.data.read())
+        return run_in_native_thread(decode_image, field.data.read())
     except ImageFileError as error:
         raise ValidationError(str(error)) from error
 

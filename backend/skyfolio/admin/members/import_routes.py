@@ -17,7 +17,7 @@ from skyfolio.admin.models import PendingMemberImport
 from skyfolio.admin.pagination import create_numbered_page, get_page_offset
 from skyfolio.admin.sessions import get_current_curator
 from skyfolio.core.database import acquire_advisory_lock, db
-from skyfolio.core.threads import run_cpu_bound
+from skyfolio.core.threads import run_in_native_thread
 
 blueprint = APIBlueprint(
     "member_import", __name__, url_prefix="/members/import", enable_openapi=False
@@ -53,7 +53,7 @@ class UploadForm(ConsoleForm):
             return
         order = None if self.date_order.data == DETECTED_ORDER else DateOrder(self.date_order.data)
         try:
-            self.member_list = run_cpu_bound(parse_member_list, field.data.read(), order)
+            self.member_list = run_in_native_thread(parse_member_list, field.data.read(), order)
         except MemberFileError as error:
             raise ValidationError(str(error)) from error
 
