@@ -10,8 +10,8 @@ from collections.abc import Collection, Mapping
 from contextlib import suppress
 from datetime import datetime, timedelta
 
-from sqlalchemy import delete, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Text, any_, delete, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 
 from skyfolio.core.clock import get_current_time
 from skyfolio.core.database import db
@@ -29,6 +29,12 @@ def schedule_media_deletion(keys: Collection[str], due_at: datetime) -> None:
             index_elements=[MediaDeletion.key], set_={"due_at": due_at}
         )
         db.session.execute(statement, [{"key": key, "due_at": due_at} for key in set(keys)])
+
+
+def cancel_media_deletion(keys: Collection[str]) -> None:
+    # One array parameter: IN takes one for each key, and a statement allows only 65,535.
+    key_array = literal(list(keys), ARRAY(Text))
+    db.session.execute(delete(MediaDeletion).where(MediaDeletion.key == any_(key_array)))
 
 
 def reserve_media_keys(keys: Collection[str]) -> None:
@@ -50,7 +56,7 @@ def stage_media_files(content_by_key: Mapping[str, bytes]) -> None:
 
 def retain_media_files(keys: Collection[str]) -> None:
     """Keep staged files, provided that the current transaction commits."""
-    db.session.execute(delete(MediaDeletion).where(MediaDeletion.key.in_(list(keys))))
+    cancel_media_deletion(keys)
 
 
 def release_media_files(keys: Collection[str]) -> None:
@@ -84,5 +90,5 @@ def delete_due_media_files() -> None:
 def delete_media_files(keys: Collection[str]) -> None:
     for key in keys:
         delete_media_file(key)
-    db.session.execute(delete(MediaDeletion).where(MediaDeletion.key.in_(list(keys))))
+    cancel_media_deletion(keys)
     db.session.commit()

@@ -7,13 +7,24 @@ import pytest
 from fsspec.implementations.local import LocalFileSystem
 
 from skyfolio.core.clock import get_current_time
-from skyfolio.media.service import stage_media_files
+from skyfolio.media.models import MediaDeletion
+from skyfolio.media.service import (
+    delete_released_media_files,
+    release_media_files,
+    stage_media_files,
+)
 from skyfolio.media.storage import create_media_key, write_media_file
 from skyfolio.media.tasks import delete_unreferenced_media
 from skyfolio.spottings.tasks import create_missed_renditions, create_rendition
 from tests.support.actions import post_media, put_spotting, upload_spotting
 from tests.support.client import get_error
-from tests.support.factories import JPEG, create_profile, create_spotting, list_media_keys
+from tests.support.factories import (
+    JPEG,
+    count_rows,
+    create_profile,
+    create_spotting,
+    list_media_keys,
+)
 from tests.support.images import create_image, open_image
 from tests.support.invariants import assert_files_equal_references
 
@@ -97,3 +108,11 @@ def test_missed_rendition_is_created_once(app):
 
     assert len(list_media_keys()) == 3
     assert_files_equal_references()
+
+
+def test_deletion_accepts_more_keys_than_statement_parameter_limit(app, monkeypatch):
+    monkeypatch.setattr("skyfolio.media.service.delete_media_file", lambda key: None)
+    keys = [f"spottings/{index}/image.jpg" for index in range(2**16)]
+    release_media_files(keys[-1:])
+    delete_released_media_files(keys)
+    assert count_rows(MediaDeletion) == 0
