@@ -152,6 +152,12 @@ def upgrade() -> None:
         sa.Column("expires_on", sa.Date(), nullable=True),
         sa.PrimaryKeyConstraint("number", name=op.f("pk_society_members")),
     )
+    op.create_index(
+        "ix_society_members_numeric_order",
+        "society_members",
+        [sa.literal_column("length(number)"), "number"],
+        unique=False,
+    )
     op.create_table(
         "token_revocations",
         sa.Column("id", sa.Uuid(), nullable=False),

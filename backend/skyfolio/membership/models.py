@@ -1,5 +1,6 @@
 from datetime import date
 
+from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from skyfolio.core.clock import get_current_time
@@ -10,6 +11,7 @@ class SocietyMember(Base):
     """One row of the society's list. `Profile.member_number` links it to an account."""
 
     __tablename__ = "society_members"
+    __table_args__ = (Index("ix_society_members_numeric_order", text("length(number)"), "number"),)
 
     # Normalized: upper case, with no spaces, leading "#" or leading zeros.
     number: Mapped[str] = mapped_column(primary_key=True)

@@ -43,8 +43,9 @@ def build_visibility_condition(viewer_id: SQLColumnExpression[uuid.UUID]) -> Col
     return and_(
         IS_PUBLICLY_VISIBLE,
         ~build_lookup(report.spotting_id == Spotting.id, report.reporter_id == viewer_id),
-        ~build_lookup(block.blocker_id == viewer_id, block.blocked_id == Spotting.user_id),
-        ~build_lookup(block.blocker_id == Spotting.user_id, block.blocked_id == viewer_id),
+        # `Profile.id` defers these to the join, after the conditions on the spotting have passed.
+        ~build_lookup(block.blocker_id == viewer_id, block.blocked_id == Profile.id),
+        ~build_lookup(block.blocker_id == Profile.id, block.blocked_id == viewer_id),
     )
 
 

@@ -1,9 +1,10 @@
 import uuid
+from typing import Any
 
 from apiflask import APIBlueprint
 from flask import flash, redirect, render_template, request, url_for
 from flask.typing import ResponseReturnValue
-from sqlalchemy import func, or_, select
+from sqlalchemy import CompoundSelect, func, select, union
 
 from skyfolio.admin.audit import AuditAction, record_profile_change
 from skyfolio.admin.pagination import fetch_numbered_page
@@ -24,17 +25,25 @@ MEMBERS = (
 )
 
 
+def select_matching_numbers(text: str) -> CompoundSelect[*tuple[Any, ...]]:
+    """Search each table separately: an OR across both would join every member first."""
+    return union(
+        select(SocietyMember.number).where(
+            SocietyMember.number.startswith(normalize_member_number(text), autoescape=True)
+        ),
+        select(Profile.member_number).where(
+            Profile.member_number.is_not(None),
+            Profile.display_name.icontains(text, autoescape=True)
+            | Profile.email.istartswith(text, autoescape=True),
+        ),
+    )
+
+
 @blueprint.get("")
 def list_members() -> str:
     statement = MEMBERS
     if text := get_search_text():
-        statement = statement.where(
-            or_(
-                SocietyMember.number.startswith(normalize_member_number(text), autoescape=True),
-                Profile.display_name.icontains(text, autoescape=True),
-                Profile.email.istartswith(text, autoescape=True),
-            )
-        )
+        statement = statement.where(SocietyMember.number.in_(select_matching_numbers(text)))
     is_expired = SocietyMember.expires_on < get_current_time().date()
     counts = select(
         func.count().label("total_count"),
