@@ -16,7 +16,6 @@ export function useRevealLastField() {
   }
 
   return {
-    isFieldFocused,
     // The keyboard shrinks the scroll view, and an error message lengthens its content.
     scrollProps: { ref: scrollRef, onLayout: revealField, onContentSizeChange: revealField },
     fieldProps: {

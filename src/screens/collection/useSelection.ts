@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 
@@ -13,8 +12,7 @@ export interface Selection {
 
 export function useSelection(): Selection {
   const [spottingIds, setSpottingIds] = useState<ReadonlySet<string> | null>(null);
-  const isFocused = useIsFocused();
-  useHardwareBack(isFocused && spottingIds !== null, () => setSpottingIds(null));
+  useHardwareBack(spottingIds !== null, () => setSpottingIds(null));
 
   const toggleSpotting = useCallback((spottingId: string) => {
     setSpottingIds(currentIds => {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { TypePicker } from '@/components/guide/TypePicker';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
@@ -21,8 +22,14 @@ export function DraftSteps({ onRetake, onSaved, ...options }: DraftStepsProps) {
   const draft = useDraft(options);
   const guard = useDiscardGuard();
   const [isTypePickerOpen, setIsTypePickerOpen] = useState(false);
+  const [isTypePickerClosing, setIsTypePickerClosing] = useState(false);
   const { croppedPhoto, isCropping, question } = draft;
   useHardwareBack(true, isCropping ? () => guard.askBefore(onRetake) : draft.goBack);
+
+  function closeTypePicker(): void {
+    setIsTypePickerOpen(false);
+    setIsTypePickerClosing(Platform.OS === 'ios');
+  }
 
   function renderStep() {
     if (isCropping || !croppedPhoto) {
@@ -50,6 +57,7 @@ export function DraftSteps({ onRetake, onSaved, ...options }: DraftStepsProps) {
       <DetailsStep
         draft={draft}
         photo={croppedPhoto}
+        canPresentModal={!isTypePickerOpen && !isTypePickerClosing}
         onBrowseTypes={() => setIsTypePickerOpen(true)}
         onSaved={() => {
           guard.allowRemoval();
@@ -66,7 +74,8 @@ export function DraftSteps({ onRetake, onSaved, ...options }: DraftStepsProps) {
         isOpen={isTypePickerOpen}
         title="What did you see?"
         onSelect={draft.pickType}
-        onClose={() => setIsTypePickerOpen(false)}
+        onClose={closeTypePicker}
+        onDismiss={() => setIsTypePickerClosing(false)}
       />
       <ConfirmSheet
         isDestructive

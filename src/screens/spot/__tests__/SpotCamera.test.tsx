@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createFakeServices, setAppState } from 'dev/testing';
 import { openPresetSpot, pressButtons } from './spotSteps';
 
@@ -45,6 +45,16 @@ describe('the camera step', () => {
     await setAppState('active');
 
     expect(await screen.findByTestId('camera-view')).toBeOnTheScreen();
+  });
+
+  it('pauses the camera under a screen that a notification opens', async () => {
+    const { services } = await openPresetSpot();
+    await screen.findByTestId('camera-view');
+
+    await act(() => services.links.emitUrl('skyfolio://profile'));
+
+    const cameraView = screen.getByTestId('camera-view', { includeHiddenElements: true });
+    expect(cameraView).toHaveProp('isActive', false);
   });
 
   it('says so when the camera does not start', async () => {

@@ -1,5 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { pressHardwareBack, setPlatform } from 'dev/testing';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { pressHardwareBack, server, setAppState, setPlatform } from 'dev/testing';
 import { openPresetSpot, pressButtons } from './spotSteps';
 
 const DISCARD_QUESTION = 'Discard this spotting?';
@@ -7,12 +7,23 @@ const FIRST_QUESTION = 'Is it a cloud or a trick of the light?';
 
 async function openDetails() {
   setPlatform('android');
-  await openPresetSpot();
+  const launch = await openPresetSpot();
   await pressButtons('Take photo', 'Use photo');
   await screen.findByText('Save spotting');
+  return launch;
 }
 
 describe('Android Back during Spot', () => {
+  it('closes a screen that a notification opened, and keeps the step below it', async () => {
+    const { services } = await openDetails();
+    await act(() => services.links.emitUrl('skyfolio://profile'));
+    await screen.findByRole('heading', { name: 'Profile' });
+
+    await pressHardwareBack();
+
+    expect(await screen.findByText('Save spotting')).toBeOnTheScreen();
+  });
+
   it('closes an open sheet and stays on the step', async () => {
     await openDetails();
     await pressButtons(/^Time:/);
@@ -80,5 +91,18 @@ describe('the helper', () => {
     await pressButtons('Save spotting');
 
     expect(await screen.findByText('Choose the one that matches best.')).toBeOnTheScreen();
+  });
+});
+
+describe('a session that ends during Spot', () => {
+  it('returns to Sign-in without a crash or a question', async () => {
+    await openDetails();
+    server.setFault('GET /me', { type: 'fail', status: 401 });
+
+    await setAppState('background');
+    await setAppState('active');
+
+    expect(await screen.findByLabelText('E-mail address')).toBeOnTheScreen();
+    expect(screen.queryByText(DISCARD_QUESTION)).toBeNull();
   });
 });

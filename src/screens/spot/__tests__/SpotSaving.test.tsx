@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createExifJpeg } from '@/services/photos/__tests__/exifFactory';
-import { createFakeServices, server, type FakeServices } from 'dev/testing';
+import { createFakeServices, createProfile, server, type FakeServices } from 'dev/testing';
+import { renderApp } from 'dev/testing/renderApp';
 import { openPresetSpot, pressButtons, saveAndWaitForUpload } from './spotSteps';
 
 async function openDetails(services?: FakeServices) {
@@ -87,6 +88,20 @@ describe('the place and time', () => {
     await user.press(await screen.findByRole('radio', { name: 'Albania' }));
 
     expect(await saveAndWaitForUpload()).toMatchObject({ country: 'AL', lat: null });
+  });
+
+  it('opens the country picker on iOS only after the type picker has gone', async () => {
+    const { user } = await renderApp({ signedInAs: createProfile() });
+    await user.press(screen.getByRole('tab', { name: 'Spot' }));
+    await pressButtons('Choose from library', 'Use photo', 'I know what it is');
+    const { onDismiss } = screen.getByLabelText('What did you see?').props;
+    await pressButtons(/^Cumulus\./);
+    await screen.findByText('Save spotting');
+    expect(screen.queryByText('Where was this?')).toBeNull();
+
+    await act(() => onDismiss());
+
+    expect(screen.getByText('Where was this?')).toBeOnTheScreen();
   });
 
   it("uses a library photo's own time and position", async () => {

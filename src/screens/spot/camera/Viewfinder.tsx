@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import Sun from 'lucide-react-native/icons/sun';
 import type { Dispatch, Ref, SetStateAction } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,6 +20,7 @@ interface ViewfinderProps {
 export function Viewfinder({ cameraRef, zoom, onZoom, onError }: ViewfinderProps) {
   const { CameraView } = useServices().camera;
   const isAppActive = useIsAppActive();
+  const isFocused = useIsFocused();
   const pinch = usePinchGesture({
     runOnJS: true,
     onUpdate: ({ scaleChange }) => onZoom(currentZoom => clampZoom(currentZoom * scaleChange)),
@@ -28,7 +30,7 @@ export function Viewfinder({ cameraRef, zoom, onZoom, onError }: ViewfinderProps
       <View collapsable={false} style={styles.viewfinder}>
         <CameraView
           ref={cameraRef}
-          isActive={isAppActive}
+          isActive={isAppActive && isFocused}
           zoom={zoom}
           onError={onError}
           style={StyleSheet.absoluteFill}

@@ -67,6 +67,7 @@ export function CropCanvas({ image, aspectRatio, crop }: CropCanvasProps) {
         style={styles.canvas}>
         <Animated.View style={[styles.photo, transformStyle]}>
           <Photo
+            isZoomable
             source={{ fileUri: image.uri }}
             label="Your photo"
             style={{ width: image.width * pointsPerPixel, height: image.height * pointsPerPixel }}

@@ -1,12 +1,12 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useEffect, useRef, useState, type ComponentRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import type { ScrollView } from 'react-native';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { CountryPicker } from '@/components/CountryPicker';
 import { FieldError } from '@/components/FieldError';
 import { BottomBar } from '@/components/Screen';
+import { useRevealLastField } from '@/hooks/useRevealLastField';
 import type { PreparedPhoto } from '@/services/photos/preparePhoto';
 import { StepLayout } from '../StepLayout';
 import type { Draft } from '../useDraft';
@@ -22,48 +22,48 @@ const SAVE_ERROR_MESSAGE =
 interface DetailsStepProps {
   draft: Draft;
   photo: PreparedPhoto;
+  /** False while another modal is open or closing, when iOS would drop the country picker. */
+  canPresentModal: boolean;
   onBrowseTypes(): void;
   onSaved(): void;
 }
 
-export function DetailsStep({ draft, photo, onBrowseTypes, onSaved }: DetailsStepProps) {
+export function DetailsStep(props: DetailsStepProps) {
+  const { draft, photo, canPresentModal, onBrowseTypes, onSaved } = props;
   const { form, place } = draft;
   const { control } = form;
   const { errors, isSubmitting } = useFormState({ control });
   const saving = useSaveSpottingMutation(photo, onSaved);
-  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
-  const isNoteFocused = useRef(false);
+  const { scrollProps, fieldProps } = useRevealLastField();
+  const hasTouchedForm = useRef(false);
 
   const country = useWatch({ control, name: 'chosenCountry' }) ?? place?.country ?? null;
   const needsCountry = country === null && place !== null;
   const [isCountryPickerOpen, setIsCountryPickerOpen] = useState(false);
   useEffect(() => {
-    // A location that fails late must not interrupt typing; saving opens the picker then.
-    if (needsCountry && !isNoteFocused.current) {
+    // A location that fails late must not interrupt the user; saving opens the picker then.
+    if (needsCountry && canPresentModal && !hasTouchedForm.current) {
       setIsCountryPickerOpen(true);
     }
-  }, [needsCountry]);
+  }, [canPresentModal, needsCountry]);
 
   const submitForm = form.handleSubmit(
     values =>
       country
         ? saving.mutate(toSpottingInput(values, country, place))
         : setIsCountryPickerOpen(true),
-    ({ note }) => note && scrollRef.current?.scrollToEnd()
+    ({ note }) => note && scrollProps.ref.current?.scrollToEnd()
   );
 
-  /** The note is the last field, and the keyboard shrinks the scroll view when it opens. */
-  function revealNote(): void {
-    if (isNoteFocused.current) {
-      scrollRef.current?.scrollToEnd();
-    }
+  function handleTouchStart(): void {
+    hasTouchedForm.current = true;
   }
 
   return (
     <StepLayout
       draft={draft}
       photo={photo}
-      scrollProps={{ ref: scrollRef, onLayout: revealNote, onContentSizeChange: revealNote }}
+      scrollProps={{ ...scrollProps, onTouchStart: handleTouchStart }}
       footer={
         <BottomBar>
           <FieldError message={errors.typeId?.message ?? errors.takenAt?.message} />
@@ -85,12 +85,7 @@ export function DetailsStep({ draft, photo, onBrowseTypes, onSaved }: DetailsSte
         isLocating={place === null}
         onChooseCountry={() => setIsCountryPickerOpen(true)}
       />
-      <NoteField
-        form={form}
-        onFocusChange={isFocused => {
-          isNoteFocused.current = isFocused;
-        }}
-      />
+      <NoteField form={form} {...fieldProps} />
       <CountryPicker
         isOpen={isCountryPickerOpen}
         title="Where was this?"

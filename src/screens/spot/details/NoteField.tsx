@@ -7,10 +7,11 @@ import type { SpottingForm } from './spottingForm';
 
 interface NoteFieldProps {
   form: SpottingForm;
-  onFocusChange(isFocused: boolean): void;
+  onFocus(): void;
+  onBlur(): void;
 }
 
-export function NoteField({ form, onFocusChange }: NoteFieldProps) {
+export function NoteField({ form, onFocus, onBlur }: NoteFieldProps) {
   const { field, fieldState } = useController({ control: form.control, name: 'note' });
   return (
     <TextField
@@ -21,8 +22,8 @@ export function NoteField({ form, onFocusChange }: NoteFieldProps) {
       value={field.value}
       error={fieldState.error?.message}
       onChangeText={field.onChange}
-      onFocus={() => onFocusChange(true)}
-      onBlur={() => onFocusChange(false)}
+      onFocus={onFocus}
+      onBlur={onBlur}
       accessory={
         <Text
           variant="caption"
