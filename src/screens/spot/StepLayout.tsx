@@ -40,7 +40,9 @@ export function StepLayout({ draft, photo, scrollProps, footer, children }: Step
           <IdentificationProgress identification={draft.identification} />
         </View>
       )}
-      <ScreenScrollView {...scrollProps}>
+      <ScreenScrollView
+        {...scrollProps}
+        contentContainerStyle={footer !== undefined && styles.aboveFooter}>
         <Touchable aria-label={`${PHOTO_CAPTION}. Enlarge`} onPress={() => setIsViewerOpen(true)}>
           <Photo source={source} style={styles.photo}>
             <Badge tone="overlay" label={PHOTO_CAPTION} />
@@ -58,6 +60,8 @@ export function StepLayout({ draft, photo, scrollProps, footer, children }: Step
 }
 
 const styles = StyleSheet.create({
+  // The footer already clears the home indicator, and a keyboard leaves little height.
+  aboveFooter: { paddingBottom: spacing.lg },
   progress: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xs },
   photo: {
     alignItems: 'flex-start',
