@@ -86,6 +86,8 @@ export function CollectionGrid({ profile, selection }: CollectionGridProps) {
         <GridFooter profile={profile} list={list} filter={filter} onFilterChange={setFilter} />
       }
       ListFooterComponentStyle={styles.footer}
+      // It would otherwise take the first tap in the type filter's modal to close the keyboard.
+      keyboardShouldPersistTaps="handled"
       refreshControl={<PullToRefresh onRefresh={list.refresh} />}
       onEndReachedThreshold={2}
       onEndReached={() => loadNextPage(list.query)}
