@@ -25,6 +25,29 @@ describe('App', () => {
     expect(await findSelectedTab(/Guide/)).toBeOnTheScreen();
   });
 
+  it('shows the offline banner while the server is unreachable', async () => {
+    server.setFault('*', { type: 'refuse' });
+
+    await renderApp({ signedInAs: 'guest' });
+
+    expect(await screen.findByText(/Skyfolio is out of reach/)).toBeOnTheScreen();
+  });
+
+  it('loads the failed screen on Reconnect once the server is reachable', async () => {
+    server.setFault('*', { type: 'refuse' });
+    const { user } = await renderApp({
+      signedInAs: createProfile(),
+      initialUrl: 'skyfolio://community',
+    });
+    await screen.findByText('No connection');
+    server.clearFaults();
+
+    await user.press(screen.getByRole('button', { name: 'Reconnect' }));
+
+    expect(await screen.findByText('Nothing to judge right now')).toBeOnTheScreen();
+    expect(screen.queryByText(/Skyfolio is out of reach/)).toBeNull();
+  });
+
   it('offers a retry in place of the splash screen when storage cannot be read', async () => {
     const services = createFakeServices();
     const getItem = jest.spyOn(services.keyValueStorage, 'getItem');

@@ -47,6 +47,16 @@ export function useShowToast(): ToastState['showToast'] {
   return useStore(useRuntime().toastStore, state => state.showToast);
 }
 
+/** Whether the device is online and the last request reached the server. */
+export function useIsConnected(): boolean {
+  const isOnline = useIsOnline();
+  const isServerReachable = useStore(
+    useRuntime().connectionStore,
+    state => state.isServerReachable
+  );
+  return isOnline && isServerReachable;
+}
+
 export function useIsOnline(): boolean {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }

@@ -1,11 +1,13 @@
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { createConnectionStore, type ConnectionStore } from '@/store/connectionStore';
 import { createFeedStore, type FeedStore } from '@/store/feedStore';
 import { loadGuideStore, type GuideStore } from '@/store/guideStore';
 import { loadSessionStore, type SessionStore } from '@/store/sessionStore';
 import { loadSettingsStore, type SettingsStore } from '@/store/settingsStore';
 import { createToastStore, type ToastStore } from '@/store/toastStore';
 import { createApiClient, type ApiClient } from './api/client';
+import { hasErrorCode } from './api/errors';
 import { persistCollection } from './collection/persistence';
 import type { AppServices } from './types';
 import { createUploadQueues, type UploadQueues } from './uploads/uploadQueues';
@@ -17,6 +19,7 @@ export interface AppRuntime {
   services: AppServices;
   apiClient: ApiClient;
   queryClient: QueryClient;
+  connectionStore: ConnectionStore;
   feedStore: FeedStore;
   guideStore: GuideStore;
   sessionStore: SessionStore;
@@ -60,14 +63,25 @@ export async function loadAppRuntime(services: AppServices): Promise<AppRuntime>
     return () => subscription.remove();
   });
 
+  const connectionStore = createConnectionStore();
   const apiClient = createApiClient({
     apiUrl: services.config.apiUrl,
     getToken: () => sessionStore.getState().token,
     getIsOnline: () => onlineManager.isOnline(),
     onUnauthorized: () => sessionStore.getState().endSession({ hasExpired: true }),
+    onReachability: isServerReachable => connectionStore.setState({ isServerReachable }),
   });
 
   const queryClient = createQueryClient();
+  connectionStore.subscribe(({ isServerReachable }, previous) => {
+    if (isServerReachable && !previous.isServerReachable) {
+      queryClient.refetchQueries(
+        { type: 'active', predicate: query => hasErrorCode(query.state.error, 'unreachable') },
+        { cancelRefetch: false }
+      );
+    }
+  });
+
   const feedStore = createFeedStore();
   sessionStore.subscribe(({ profile }, { profile: previousProfile }) => {
     if (previousProfile && !profile) {
@@ -84,6 +98,7 @@ export async function loadAppRuntime(services: AppServices): Promise<AppRuntime>
     services,
     apiClient,
     queryClient,
+    connectionStore,
     feedStore,
     guideStore,
     sessionStore,

@@ -7,7 +7,7 @@ import { Screen, ScreenScrollView } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useGuide } from '@/hooks/useGuide';
 import { useProfile } from '@/hooks/useProfile';
-import { useIsOnline } from '@/hooks/useRuntime';
+import { useIsConnected } from '@/hooks/useRuntime';
 import { useAlbumQuery } from '@/hooks/useSpottings';
 import { spacing } from '@/theme';
 import { RARITY_LABELS } from '@/utils/formationTypes';
@@ -18,7 +18,7 @@ import { formatCollectedCount } from './messages';
 export function AlbumScreen() {
   const { types } = useGuide();
   const collectedCount = useProfile()?.collectedTypeIds.length ?? 0;
-  const isOnline = useIsOnline();
+  const isConnected = useIsConnected();
   const { data: entries = [], error, refetch } = useAlbumQuery();
   return (
     <Screen>
@@ -33,7 +33,7 @@ export function AlbumScreen() {
           <Text variant="caption" color="textSecondary">
             Your own photo appears here once it's confirmed.
           </Text>
-          {error && isOnline && <ErrorBanner error={error} onRetry={refetch} />}
+          {error && isConnected && <ErrorBanner error={error} onRetry={refetch} />}
         </View>
         {Object.entries(RARITY_LABELS).map(([rarity, title]) => (
           <AlbumSection

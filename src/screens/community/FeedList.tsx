@@ -9,7 +9,7 @@ import { ErrorState } from '@/components/ErrorState';
 import { loadNextPage, PageFooter } from '@/components/PagedList';
 import { PullToRefresh } from '@/components/PullToRefresh';
 import { useFeedQuery } from '@/hooks/useFeed';
-import { useIsOnline, useRuntime } from '@/hooks/useRuntime';
+import { useIsConnected, useRuntime } from '@/hooks/useRuntime';
 import type { FeedOrder } from '@/services/api/feed';
 import type { FeedItem } from '@/services/api/types';
 import { spacing } from '@/theme';
@@ -18,7 +18,7 @@ import { FeedCard, FeedSkeleton } from './FeedCard';
 export function FeedList({ order }: { order: FeedOrder }) {
   const navigation = useNavigation();
   const { queryClient } = useRuntime();
-  const isOnline = useIsOnline();
+  const isConnected = useIsConnected();
   const { query, refreshFeed } = useFeedQuery(order);
   const openJudge = useCallback(
     (item: FeedItem) => navigation.navigate('Judge', { spottingId: item.id, order }),
@@ -40,7 +40,7 @@ export function FeedList({ order }: { order: FeedOrder }) {
       <FeedSkeleton />
     );
   }
-  const refreshError = query.isRefetchError && isOnline && (
+  const refreshError = query.isRefetchError && isConnected && (
     <ErrorBanner error={query.error} onRetry={refreshFeed} style={styles.error} />
   );
   if (query.data.length === 0) {

@@ -9,6 +9,8 @@ interface ApiClientOptions {
   getToken(): string | null;
   getIsOnline(): boolean;
   onUnauthorized(): void;
+  /** Receives true for each response, and false for each request that could not connect. */
+  onReachability?(isServerReachable: boolean): void;
 }
 
 export function createApiClient(options: ApiClientOptions): ApiClient {
@@ -40,6 +42,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
   client.interceptors.response.use(
     response => {
+      options.onReachability?.(true);
       // An empty response reveals nothing, and account deletion ends the session that asked for it.
       if (response.data) {
         assertSameSession(response.config);
@@ -51,6 +54,11 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         assertSameSession(error.config);
       }
       const apiError = toApiError(error);
+      if (apiError.details.status) {
+        options.onReachability?.(true);
+      } else if (apiError.code === 'unreachable') {
+        options.onReachability?.(false);
+      }
       if (apiError.code === 'unauthorized') {
         options.onUnauthorized();
       }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { ErrorBanner } from '@/components/Banner';
-import { useIsOnline } from '@/hooks/useRuntime';
+import { useIsConnected } from '@/hooks/useRuntime';
 import type { SpottingList } from '@/hooks/useSpottings';
 import type { Profile } from '@/services/api/types';
 import { spacing } from '@/theme';
@@ -15,12 +15,12 @@ export interface GridSectionProps extends FilterProps {
 
 export function GridHeader({ profile, list, ...filterProps }: GridSectionProps) {
   const { query, spottings, refresh } = list;
-  const isOnline = useIsOnline();
+  const isConnected = useIsConnected();
   const isOutdated = spottings !== undefined && query.isError && !query.isFetchNextPageError;
   return (
     <View style={styles.header}>
       <SummaryCard profile={profile} />
-      {isOutdated && isOnline && <ErrorBanner error={query.error} onRetry={refresh} />}
+      {isOutdated && isConnected && <ErrorBanner error={query.error} onRetry={refresh} />}
       {(profile.spottingCount > 0 || isFiltered(filterProps.filter)) && (
         <View style={styles.filters}>
           <FilterChips {...filterProps} />

@@ -1,0 +1,5 @@
+import type { ApiClient } from './client';
+
+export async function fetchHealth(client: ApiClient): Promise<void> {
+  await client.get('/health');
+}
