@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 import { blockProfile, fetchBlocks, unblockProfile } from '@/services/api/blocks';
 import { cursorPagination, flattenPages } from '@/services/api/pagination';
-import { invalidateFeed } from './useFeed';
+import { invalidateFeed, removeSpotterFromFeed } from './useFeed';
 import { useProfileId } from './useProfile';
 import { useApiClient } from './useRuntime';
 
@@ -18,7 +18,11 @@ export function useBlocksQuery() {
 
 export function useBlockMutation() {
   const client = useApiClient();
-  return useMutation({ mutationFn: (profileId: string) => blockProfile(client, profileId) });
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (profileId: string) => blockProfile(client, profileId),
+    onSuccess: (_response, profileId) => removeSpotterFromFeed(queryClient, profileId),
+  });
 }
 
 export function useUnblockMutation() {

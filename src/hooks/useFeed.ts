@@ -24,6 +24,21 @@ export function invalidateFeed(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: ['feed'] });
 }
 
+/** Removes the spotter's items from the cached pages of every order. */
+export function removeSpotterFromFeed(queryClient: QueryClient, spotterId: string): void {
+  queryClient.setQueriesData<FeedPages>(
+    { queryKey: ['feed'] },
+    feed =>
+      feed && {
+        ...feed,
+        pages: feed.pages.map(page => ({
+          ...page,
+          items: page.items.filter(item => item.spotter.id !== spotterId),
+        })),
+      }
+  );
+}
+
 /** The feed without its hidden items. `refreshFeed` starts again from the first page. */
 export function useFeedQuery(order: FeedOrder) {
   const { apiClient, queryClient, feedStore } = useRuntime();
@@ -65,6 +80,7 @@ export function useFeedQuery(order: FeedOrder) {
 /** Resolves to whether the vote was stored. An obsolete item is not an error. */
 export function useCastVoteMutation(spottingId: string) {
   const client = useApiClient();
+  const { feedStore } = useRuntime();
   return useMutation({
     async mutationFn(vote: VoteInput) {
       try {
@@ -80,12 +96,16 @@ export function useCastVoteMutation(spottingId: string) {
         throw error;
       }
     },
+    // Unlike the callbacks of `mutate`, this also runs if Judge closes during the request.
+    onSuccess: () => feedStore.getState().hideItems([spottingId]),
   });
 }
 
 export function useReportMutation(spottingId: string) {
   const client = useApiClient();
+  const { feedStore } = useRuntime();
   return useMutation({
     mutationFn: (report: ReportInput) => reportSpotting(client, spottingId, report),
+    onSuccess: () => feedStore.getState().hideItems([spottingId]),
   });
 }

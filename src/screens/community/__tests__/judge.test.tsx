@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createProfile, createSpotting, server } from 'dev/testing';
 import { renderApp } from 'dev/testing/renderApp';
 
@@ -84,6 +84,20 @@ describe('Judge', () => {
     expect(server.store.votes).toMatchObject([{ spottingId: spotting.id, verdict: 'agree' }]);
   });
 
+  it('removes an item from the feed when Judge closes during its vote', async () => {
+    server.setFault(VOTE_ROUTE, { type: 'hold_response' });
+    const { pressButton } = await openJudge();
+    await pressButton('Agree');
+    await waitFor(() => expect(server.store.votes).toHaveLength(1));
+    await pressButton('Close');
+
+    server.releaseRequests();
+
+    await waitFor(() =>
+      expect(screen.getAllByRole('button', { name: /^Is this/ })).toHaveLength(1)
+    );
+  });
+
   it('counts the stored votes in the finished state', async () => {
     const { pressButton } = await openJudge();
 
@@ -130,5 +144,20 @@ describe('moderation', () => {
     await pressButton('Block');
 
     await waitFor(() => expect(server.store.blocks).toMatchObject([{ profileId: owner.id }]));
+  });
+
+  it("returns a spotter's items to the feed after they are unblocked", async () => {
+    const { services, pressButton } = await openJudge();
+    await pressButton('Report or block');
+    await pressButton('Block Robin');
+    await pressButton('Block');
+    await findNextItem();
+
+    await act(() => services.links.emitUrl('skyfolio://profile'));
+    await pressButton(/^Blocked/);
+    await pressButton(/^Unblock/);
+    await act(() => services.links.emitUrl('skyfolio://community'));
+
+    expect(await screen.findByRole('button', { name: /^Is this Cumulus/ })).toBeOnTheScreen();
   });
 });

@@ -7,6 +7,7 @@ import { IconButton } from '@/components/IconButton';
 import { NavigationBar } from '@/components/NavigationBar';
 import { OfflineBanner } from '@/components/OfflineBanner';
 import { BottomBar } from '@/components/Screen';
+import { useCooldown } from '@/hooks/useCooldown';
 import { useCastVoteMutation } from '@/hooks/useFeed';
 import { useFormationType } from '@/hooks/useGuide';
 import { useServices } from '@/hooks/useRuntime';
@@ -15,6 +16,9 @@ import { JudgeEvidence } from './JudgeEvidence';
 import { ModerationSheets, type ModerationStep } from './ModerationSheets';
 import { SuggestionSheet } from './SuggestionSheet';
 import { VerdictButtons } from './VerdictButtons';
+
+/** Keeps the second tap of a double tap from agreeing with the next item. Votes are final. */
+const AGREE_COOLDOWN_MS = 500;
 
 interface JudgeItemProps {
   item: FeedItem;
@@ -26,11 +30,13 @@ export function JudgeItem({ item, onVoteStored, onAdvance }: JudgeItemProps) {
   const { haptics } = useServices();
   const type = useFormationType(item.typeId);
   const vote = useCastVoteMutation(item.id);
+  const { isCoolingDown, startCooldown } = useCooldown(AGREE_COOLDOWN_MS);
   const [isSuggesting, setIsSuggesting] = useState(false);
   const [moderationStep, setModerationStep] = useState<ModerationStep | null>(null);
 
   function submitVote(input: Omit<VoteInput, 'typeId'>): void {
     haptics.trigger('selection');
+    startCooldown();
     vote.mutate(
       { ...input, typeId: item.typeId },
       {
@@ -72,6 +78,7 @@ export function JudgeItem({ item, onVoteStored, onAdvance }: JudgeItemProps) {
         )}
         <VerdictButtons
           pendingVerdict={vote.isPending ? vote.variables.verdict : null}
+          isAgreeDisabled={isCoolingDown}
           onAgree={() => submitVote({ verdict: 'agree' })}
           onDisagree={() => setIsSuggesting(true)}
           onSkip={advanceItem}

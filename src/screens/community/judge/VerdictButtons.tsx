@@ -11,6 +11,7 @@ const MIN_ROW_WIDTH = 300;
 
 interface VerdictButtonsProps {
   pendingVerdict: VoteInput['verdict'] | null;
+  isAgreeDisabled: boolean;
   onAgree(): void;
   onDisagree(): void;
   onSkip(): void;
@@ -18,6 +19,7 @@ interface VerdictButtonsProps {
 
 export function VerdictButtons({
   pendingVerdict,
+  isAgreeDisabled,
   onAgree,
   onDisagree,
   onSkip,
@@ -48,7 +50,7 @@ export function VerdictButtons({
         variant="success"
         icon={hasIcons ? Check : undefined}
         isLoading={pendingVerdict === 'agree'}
-        isDisabled={pendingVerdict === 'disagree'}
+        isDisabled={pendingVerdict ? pendingVerdict === 'disagree' : isAgreeDisabled}
         onPress={onAgree}
         style={isRow && styles.verdict}
       />

@@ -30,13 +30,13 @@ export function useJudgeQueue(firstSpottingId: string, order: FeedOrder) {
     }
   }, [nextImageUrl, services]);
 
-  /** Hides the current item, and every other one by `blockedSpotterId`, and shows the next. */
+  /** Shows the next item that is not by `blockedSpotterId`. */
   function advanceQueue(blockedSpotterId?: string): void {
-    const hiddenItems = items.filter(
-      ({ id, spotter }) => id === item?.id || spotter.id === blockedSpotterId
-    );
-    feedStore.getState().hideItems(hiddenItems.map(({ id }) => id));
-    setItem(upcomingItems.find(upcomingItem => !hiddenItems.includes(upcomingItem)));
+    // A blocked spotter's item is not hidden, so that it returns when they are unblocked.
+    if (item && !blockedSpotterId) {
+      feedStore.getState().hideItems([item.id]);
+    }
+    setItem(upcomingItems.find(({ spotter }) => spotter.id !== blockedSpotterId));
   }
 
   return { item, query, advanceQueue };
