@@ -25,18 +25,20 @@ export function TypeActions({ spottingId, typeId, lockReason }: TypeActionsProps
   const navigation = useNavigation();
   const showToast = useShowToast();
   const { name } = useFormationType(typeId);
-  const { mutate, isPending } = useChangeTypeMutation(spottingId);
+  const { mutateAsync, isPending } = useChangeTypeMutation(spottingId);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  function changeType(nextTypeId: string): void {
-    mutate(nextTypeId, {
-      onSuccess: () => showToast('Type changed.'),
-      onError: error =>
-        showToast(
-          hasErrorCode(error, 'type_locked') ? JUST_LOCKED_MESSAGE : getErrorMessage(error),
-          'error'
-        ),
-    });
+  /** Reports the result also if the screen closes during the request. */
+  async function changeType(nextTypeId: string): Promise<void> {
+    try {
+      await mutateAsync(nextTypeId);
+      showToast('Type changed.');
+    } catch (error) {
+      showToast(
+        hasErrorCode(error, 'type_locked') ? JUST_LOCKED_MESSAGE : getErrorMessage(error),
+        'error'
+      );
+    }
   }
 
   return (

@@ -73,7 +73,7 @@ export function UploadedDetail({ spottingId }: UploadedDetailProps) {
         starsMessage={
           detail ? describeDeletionEffects(detail, name) : describeStarLoss(starsAwarded)
         }
-        onDeleted={navigation.goBack}
+        onDeleted={() => navigation.isFocused() && navigation.goBack()}
         onClose={() => setIsDeleteSheetOpen(false)}
       />
     </DetailLayout>
