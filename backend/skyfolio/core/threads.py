@@ -21,6 +21,17 @@ def run_in_native_thread(function: Callable[P, R], *args: P.args, **kwargs: P.kw
 
     Under gevent it runs on a native thread, which has no application context.
     """
-    if monkey.is_module_patched("socket"):
-        return get_executor().submit(function, *args, **kwargs).result()
-    return function(*args, **kwargs)
+    if not monkey.is_module_patched("socket"):
+        return function(*args, **kwargs)
+
+    def call_function() -> R | Exception:
+        # gevent prints every exception that leaves a pool thread, validation errors included.
+        try:
+            return function(*args, **kwargs)
+        except Exception as error:
+            return error
+
+    result: R | Exception = get_executor().submit(call_function).result()
+    if isinstance(result, Exception):
+        raise result
+    return result
