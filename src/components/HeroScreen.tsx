@@ -8,7 +8,7 @@ import { IconButton } from './IconButton';
 import { LightStatusBar } from './LightStatusBar';
 import { NavigationBar } from './NavigationBar';
 import { Screen } from './Screen';
-import { StatusBarScrim } from './StatusBarScrim';
+import { Scrim } from './Scrim';
 
 /** Applies to the part of the photo below the status bar. */
 const HERO_ASPECT_RATIO = 4 / 3;
@@ -34,7 +34,7 @@ export function HeroScreen({ title, renderHero, action, footer, children }: Hero
       {isHeroVisible ? (
         <View style={[styles.bar, styles.overlayBar, { paddingTop: top + spacing.sm }]}>
           <LightStatusBar />
-          <StatusBarScrim />
+          <Scrim edge="top" height={top + spacing.xxl} />
           <IconButton
             icon={ChevronLeft}
             label="Back"

@@ -8,6 +8,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
+/** A longer value would leave the label no room on a small phone. */
+const MAX_INLINE_VALUE_LENGTH = 14;
+
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label'> {
   label: string;
   onPress(): void;
@@ -33,14 +36,8 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const isLargeText = useIsLargeText();
-  const valueText = value !== undefined && (
-    <Text
-      color="textSecondary"
-      align={isLargeText ? undefined : 'right'}
-      style={!isLargeText && styles.value}>
-      {value}
-    </Text>
-  );
+  const isValueBelow = isLargeText || (value?.length ?? 0) > MAX_INLINE_VALUE_LENGTH;
+  const valueText = value !== undefined && <Text color="textSecondary">{value}</Text>;
   return (
     <Touchable
       {...accessibilityProps}
@@ -55,9 +52,9 @@ export function ListRow({
             {description}
           </Text>
         )}
-        {isLargeText && valueText}
+        {isValueBelow && valueText}
       </View>
-      {!isLargeText && valueText}
+      {!isValueBelow && valueText}
       {trailing}
     </Touchable>
   );
@@ -73,6 +70,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
-  value: { maxWidth: '50%' },
   disabled: { opacity: 0.45 },
 });

@@ -2,8 +2,11 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { signInImage } from '@/assets/illustrations';
 import { Photo } from '@/components/Photo';
+import { Scrim } from '@/components/Scrim';
 import { Text } from '@/components/Text';
 import { createStylesHook, radius, spacing } from '@/theme';
+
+const SCRIM_HEIGHT = 200;
 
 interface SignInHeroProps {
   tagline: string;
@@ -15,6 +18,7 @@ export function SignInHero({ tagline }: SignInHeroProps) {
   const { top } = useSafeAreaInsets();
   return (
     <Photo source={{ asset: signInImage }} style={[styles.hero, { paddingTop: top + spacing.lg }]}>
+      <Scrim edge="bottom" height={SCRIM_HEIGHT} />
       <Text
         role="heading"
         variant="serifLarge"

@@ -50,7 +50,7 @@ export function FeedList({ order }: { order: FeedOrder }) {
         <EmptyState
           illustrationId="stratocumulus"
           title="Nothing to judge right now"
-          message="New skies arrive from around the world all day."
+          message="New skies arrive from all over the world. Look in again later."
           refreshControl={<PullToRefresh onRefresh={refreshFeed} />}
           action={{
             label: 'Check again',

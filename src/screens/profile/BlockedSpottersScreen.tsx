@@ -68,7 +68,7 @@ function BlockedSpotterCard({ block }: { block: BlockedProfile }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.md, padding: spacing.md },
-  row: { flexDirection: 'row', alignItems: 'center' },
-  texts: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', alignItems: 'center' },
+  texts: { flexGrow: 1, flexBasis: 140 },
   button: { minHeight: MIN_TARGET_SIZE },
 });

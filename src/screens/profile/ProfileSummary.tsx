@@ -22,9 +22,15 @@ export function ProfileSummary({ profile }: { profile: Profile }) {
         <Avatar displayName={profile.displayName} size={64} />
         <View style={isLargeText ? styles.fullWidth : styles.texts}>
           <Text variant="heading">{profile.displayName}</Text>
-          {profile.country && <Text color="textSecondary">{getCountryName(profile.country)}</Text>}
+          <View style={styles.details}>
+            <Badge tone="star" icon={Star} label={formatCount(profile.stars, 'star')} />
+            {profile.country && (
+              <Text color="textSecondary" style={styles.country}>
+                {getCountryName(profile.country)}
+              </Text>
+            )}
+          </View>
         </View>
-        <Badge tone="star" icon={Star} label={formatCount(profile.stars, 'star')} />
       </View>
       <ListGroup>
         <ListRow
@@ -46,5 +52,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   column: { alignItems: 'flex-start', gap: spacing.sm },
   texts: { flex: 1 },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginTop: spacing.xs,
+  },
+  country: { flexShrink: 1 },
   fullWidth: { width: '100%' },
 });

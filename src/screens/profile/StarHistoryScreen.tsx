@@ -17,6 +17,7 @@ import {
 } from '@/config/constants';
 import { useStarAwardsQuery } from '@/hooks/useAccount';
 import { useGuide } from '@/hooks/useGuide';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import type { FormationType, StarAward } from '@/services/api/types';
 import { radius, spacing } from '@/theme';
 import { formatTimeAgo } from '@/utils/dates';
@@ -55,15 +56,16 @@ function describeAward(reason: StarAward['reason'], type: FormationType | undefi
     case 'confirmed_spotting':
       return 'Your spotting was confirmed';
     case 'first_of_type':
-      return type ? `Your first of this ${type.rarity} type` : 'Your first of this type';
+      return type ? `New ${type.rarity} type` : 'New type';
     case 'matching_vote':
-      return 'Your verdict matched the outcome';
+      return 'Your verdict matched';
   }
 }
 
 function StarAwardCard({ award }: { award: StarAward }) {
   const navigation = useNavigation();
   const type = useGuide().types.find(({ id }) => id === award.typeId);
+  const isLargeText = useIsLargeText();
   const ownSpottingId = award.reason === 'matching_vote' ? null : award.spottingId;
   return (
     <Card
@@ -73,7 +75,7 @@ function StarAwardCard({ award }: { award: StarAward }) {
           : undefined
       }
       style={styles.card}>
-      <TypeImage typeId={award.typeId ?? ''} size="thumb" style={styles.image} />
+      {!isLargeText && <TypeImage typeId={award.typeId ?? ''} size="thumb" style={styles.image} />}
       <View style={styles.texts}>
         <Text variant="serifSmall">{type?.name ?? 'A spotting'}</Text>
         <Text variant="caption" color="textSecondary">

@@ -21,7 +21,7 @@ export function JudgeEvidence({ item, type }: JudgeEvidenceProps) {
   return (
     <ScreenScrollView>
       <View>
-        <Text role="heading" aria-live="polite" variant="serifMedium">
+        <Text role="heading" aria-live="polite" variant="serifMedium" maxFontSizeMultiplier={1.5}>
           {formatQuestion(type)}
         </Text>
         <Text variant="caption" color="textSecondary">

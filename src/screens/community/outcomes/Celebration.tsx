@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Star from 'lucide-react-native/icons/star';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInDown, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getIllustration } from '@/assets/illustrations';
@@ -34,7 +34,9 @@ interface CelebrationProps {
 export function Celebration({ outcome, confirmations, onClose }: CelebrationProps) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const bottomOffset = bottom + FLOATING_CARD_OFFSET;
   const isLargeText = useIsLargeText();
   const profile = useProfile();
   const { name } = useFormationType(outcome.typeId);
@@ -64,7 +66,7 @@ export function Celebration({ outcome, confirmations, onClose }: CelebrationProp
       aria-live="polite"
       entering={FadeInDown}
       exiting={FadeOut}
-      style={[styles.card, { bottom: bottom + FLOATING_CARD_OFFSET }]}>
+      style={[styles.card, { bottom: bottomOffset, maxHeight: height - top - bottomOffset }]}>
       <View style={styles.summary}>
         <Touchable onPress={openSpotting} style={styles.link}>
           {!isLargeText && (

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ErrorBanner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
@@ -19,7 +19,7 @@ export function PhotoReuseOffer({ profile, onDecline }: PhotoReuseOfferProps) {
   }
 
   return (
-    <>
+    <ScrollView bounces={false} contentContainerStyle={styles.offer}>
       <Text variant="caption" color="textSecondary">
         May curators show your confirmed photos in the guide and the daily feature, with your name?
         You can change this in Profile.
@@ -35,11 +35,12 @@ export function PhotoReuseOffer({ profile, onDecline }: PhotoReuseOfferProps) {
           style={styles.button}
         />
       </View>
-    </>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  offer: { gap: spacing.md },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1 },
 });

@@ -98,7 +98,7 @@ describe('the star history', () => {
     await pressButton('Star history');
 
     expect(await screen.findByRole('button', { name: /was confirmed.*\+1/ })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /first of this rare type.*\+4/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /New rare type.*\+4/ })).toBeOnTheScreen();
   });
 });
 
