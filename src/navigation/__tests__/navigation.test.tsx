@@ -20,6 +20,15 @@ describe('a link at cold start', () => {
     expect(await screen.findByRole('button', { name: 'Spot this' })).toBeOnTheScreen();
   });
 
+  it('does not prompt again after the user chooses to browse as a guest', async () => {
+    const { user } = await renderApp({ initialUrl: 'skyfolio://daily' });
+
+    await user.press(await screen.findByRole('button', { name: 'Browse the guide first' }));
+
+    expect(await screen.findByRole('heading', { name: 'Guide' })).toBeOnTheScreen();
+    expect(screen.queryByLabelText('E-mail address')).toBeNull();
+  });
+
   it('leaves the tabs below the screen that it opens', async () => {
     const { user } = await renderApp({
       signedInAs: createProfile(),

@@ -12,5 +12,10 @@ export function SpottingDetailScreen({ route }: RootScreenProps<'SpottingDetail'
   if (!isQueueLoaded) {
     return <DetailSkeleton />;
   }
-  return item ? <QueuedDetail item={item} /> : <UploadedDetail spottingId={spottingId} />;
+  // A notification tap changes `spottingId` in place. The key closes the previous one's sheets.
+  return item ? (
+    <QueuedDetail key={spottingId} item={item} />
+  ) : (
+    <UploadedDetail key={spottingId} spottingId={spottingId} />
+  );
 }

@@ -40,8 +40,10 @@ export function GuideDetailScreen({ navigation, route }: RootScreenProps<'GuideD
     );
   }
 
+  // A link changes `typeId` in place. The key resets the scroll offset and the gallery.
   return (
     <HeroScreen
+      key={type.id}
       title={type.name}
       renderHero={height => <TypeGallery type={type} height={height} />}
       footer={

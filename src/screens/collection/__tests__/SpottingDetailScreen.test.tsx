@@ -97,6 +97,19 @@ describe('an uploaded spotting', () => {
     ).toBeOnTheScreen();
   });
 
+  it('closes its delete confirmation when a notification opens another spotting', async () => {
+    const spotting = createSpotting({ typeId: 'mamma' });
+    const other = createSpotting({ typeId: 'cirrus', ownerId: spotting.ownerId });
+    const { services } = await renderDetail(spotting);
+    await pressButtons('Spotting actions', 'Delete');
+    await screen.findByText('Delete this spotting?');
+
+    await act(() => services.links.emitUrl(`skyfolio://spottings/${other.id}`));
+
+    expect(await screen.findByText('Cirrus in the guide')).toBeOnTheScreen();
+    expect(screen.queryByText('Delete this spotting?')).toBeNull();
+  });
+
   it("is not found when it is another user's", async () => {
     await renderDetail({ ...createSpotting(), ownerId: createProfile().id });
 
