@@ -1,4 +1,6 @@
+import type { NavigationState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
 import { useDailyReminder } from '@/hooks/useDailyReminder';
 import { useGuideSync } from '@/hooks/useGuide';
 import { useProfileId, useProfileSync } from '@/hooks/useProfile';
@@ -36,43 +38,51 @@ export function RootNavigator() {
   useProfileSync();
   useDailyReminder();
   useGuideSync();
+
+  function renderLayout({ state, children }: { state: NavigationState; children: ReactNode }) {
+    const isSpotOpen = state.routes.some(({ name }) => name === 'Spot');
+    return (
+      <>
+        {children}
+        {isSignedIn && <OutcomeAnnouncer isCelebrationDeferred={isSpotOpen} />}
+      </>
+    );
+  }
+
   return (
-    <>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {(isSignedIn || isGuest) && (
-          <Stack.Group>
-            <Stack.Screen name="Main" component={MainNavigator} />
-            <Stack.Screen name="GuideDetail" component={GuideDetailScreen} />
-            <Stack.Screen name="TypeComparison" component={TypeComparisonScreen} />
-            <Stack.Screen name="Identify" component={IdentifyScreen} />
-          </Stack.Group>
-        )}
-        {isSignedIn && (
-          <Stack.Group>
-            <Stack.Screen name="Spot" component={SpotScreen} options={SLIDE_UP_OPTIONS} />
-            <Stack.Screen name="Album" component={AlbumScreen} />
-            <Stack.Screen name="SpottingDetail" component={SpottingDetailScreen} />
-            <Stack.Screen name="Judge" component={JudgeScreen} options={SLIDE_UP_OPTIONS} />
-            <Stack.Screen name="RecentResults" component={RecentResultsScreen} />
-            <Stack.Screen name="Profile" component={ProfileScreen} />
-            <Stack.Screen name="EditProfile" component={EditProfileScreen} />
-            <Stack.Screen name="StarHistory" component={StarHistoryScreen} />
-            <Stack.Screen name="BlockedSpotters" component={BlockedSpottersScreen} />
-            <Stack.Screen name="DailyFeature" component={DailyFeatureScreen} />
-            <Stack.Screen name="PastFeature" component={PastFeatureScreen} />
-          </Stack.Group>
-        )}
-        {!isSignedIn && (
-          // A new key closes the screen when the user chooses to browse as a guest.
-          <Stack.Screen
-            name="Auth"
-            navigationKey={isGuest ? 'prompt' : 'launch'}
-            component={AuthNavigator}
-            options={SLIDE_UP_OPTIONS}
-          />
-        )}
-      </Stack.Navigator>
-      {isSignedIn && <OutcomeAnnouncer />}
-    </>
+    <Stack.Navigator layout={renderLayout} screenOptions={{ headerShown: false }}>
+      {(isSignedIn || isGuest) && (
+        <Stack.Group>
+          <Stack.Screen name="Main" component={MainNavigator} />
+          <Stack.Screen name="GuideDetail" component={GuideDetailScreen} />
+          <Stack.Screen name="TypeComparison" component={TypeComparisonScreen} />
+          <Stack.Screen name="Identify" component={IdentifyScreen} />
+        </Stack.Group>
+      )}
+      {isSignedIn && (
+        <Stack.Group>
+          <Stack.Screen name="Spot" component={SpotScreen} options={SLIDE_UP_OPTIONS} />
+          <Stack.Screen name="Album" component={AlbumScreen} />
+          <Stack.Screen name="SpottingDetail" component={SpottingDetailScreen} />
+          <Stack.Screen name="Judge" component={JudgeScreen} options={SLIDE_UP_OPTIONS} />
+          <Stack.Screen name="RecentResults" component={RecentResultsScreen} />
+          <Stack.Screen name="Profile" component={ProfileScreen} />
+          <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+          <Stack.Screen name="StarHistory" component={StarHistoryScreen} />
+          <Stack.Screen name="BlockedSpotters" component={BlockedSpottersScreen} />
+          <Stack.Screen name="DailyFeature" component={DailyFeatureScreen} />
+          <Stack.Screen name="PastFeature" component={PastFeatureScreen} />
+        </Stack.Group>
+      )}
+      {!isSignedIn && (
+        // A new key closes the screen when the user chooses to browse as a guest.
+        <Stack.Screen
+          name="Auth"
+          navigationKey={isGuest ? 'prompt' : 'launch'}
+          component={AuthNavigator}
+          options={SLIDE_UP_OPTIONS}
+        />
+      )}
+    </Stack.Navigator>
   );
 }

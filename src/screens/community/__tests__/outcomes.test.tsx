@@ -28,6 +28,18 @@ describe('an outcome for the owner', () => {
     ]);
   });
 
+  it('is celebrated only after Spot has closed', async () => {
+    const { user, services, profile } = await launchConnected();
+    await user.press(screen.getByRole('tab', { name: /Spot/ }));
+    createVotes(createSpotting({ ownerId: profile.id }), { agree: 5 });
+    await waitFor(() => expect(services.notifications.shown).toHaveLength(1));
+    expect(screen.queryByText('New in your collection')).toBeNull();
+
+    await user.press(screen.getByRole('button', { name: /^Close/ }));
+
+    expect(await screen.findByText('New in your collection')).toBeOnTheScreen();
+  });
+
   it('raises no notification when the setting is off', async () => {
     const { user, services, profile } = await launchConnected(
       createProfile(),

@@ -9,8 +9,13 @@ import { Celebration } from './Celebration';
 /** After a long absence, the remaining outcomes show in the collection without a notification. */
 const MAX_NOTIFICATIONS_PER_BATCH = 3;
 
+interface OutcomeAnnouncerProps {
+  /** Holds back the celebration card, which would cover the shutter and the steps of Spot. */
+  isCelebrationDeferred: boolean;
+}
+
 /** Tells the signed-in user about new outcomes, on whichever screen they are. */
-export function OutcomeAnnouncer() {
+export function OutcomeAnnouncer({ isCelebrationDeferred }: OutcomeAnnouncerProps) {
   const { haptics, notifications } = useServices();
   const { settings } = useSettings();
   const { types } = useGuide();
@@ -44,7 +49,7 @@ export function OutcomeAnnouncer() {
   });
 
   const featuredOutcome = confirmations.find(outcome => outcome.isFirstOfType) ?? confirmations[0];
-  if (!featuredOutcome) {
+  if (!featuredOutcome || isCelebrationDeferred) {
     return null;
   }
   return (
