@@ -67,3 +67,30 @@ test('the notification of a missed outcome opens the spotting', async ({
   await expect(page.getByText('Community votes')).toBeVisible();
   await expect(page.getByRole('button', { name: /Congestus/ }).last()).toBeVisible();
 });
+
+test('the verdict buttons are whole at 320 wide with 200% text and a 48-point inset', async ({
+  page,
+  app,
+  backend,
+}) => {
+  const viewport = { width: 320, height: 568 };
+  const bottomInset = 48;
+  await app.launch({
+    account: await backend.createAccount(),
+    url: 'skyfolio://community',
+    device: { fontScale: 2, bottomInset },
+  });
+  await page
+    .getByRole('button', { name: /Judge$/ })
+    .first()
+    .click();
+
+  await page.setViewportSize(viewport);
+
+  for (const name of ['Disagree', 'Skip', 'Agree']) {
+    const button = page.getByRole('button', { name, exact: true });
+    await expect(button).toBeInViewport({ ratio: 1 });
+    const { y, height } = (await button.boundingBox())!;
+    expect(y + height).toBeLessThanOrEqual(viewport.height - bottomInset);
+  }
+});

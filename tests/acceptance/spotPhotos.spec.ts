@@ -1,5 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import type { Locator, Page } from '@playwright/test';
+import sharp from 'sharp';
 import { expect, getPhotoPath, test } from '../fixtures';
 import { captureAndCrop, getButton, getCell } from '../fixtures/spotActions';
 
@@ -59,14 +60,16 @@ test('a photo with an EXIF orientation is cropped and stored upright', async ({ 
   await expectImageSize(await uploadLibraryPhoto(page), 900, 506);
 });
 
-test('a PNG from the library is uploaded as a JPEG', async ({ page, app }) => {
-  const pngPath = test.info().outputPath('photo.png');
-  await page.screenshot({ path: pngPath, clip: { x: 0, y: 0, width: 300, height: 200 } });
+for (const format of ['png', 'webp'] as const) {
+  test(`a ${format} file from the library is uploaded as a JPEG`, async ({ page, app }) => {
+    const photoPath = test.info().outputPath(`photo.${format}`);
+    await sharp(getPhotoPath('rainbow')).resize(300, 200).toFormat(format).toFile(photoPath);
 
-  await app.pickPhoto(getButton(page, 'Choose from library'), pngPath);
+    await app.pickPhoto(getButton(page, 'Choose from library'), photoPath);
 
-  await expectImageSize(await uploadLibraryPhoto(page), 300, 200);
-});
+    await expectImageSize(await uploadLibraryPhoto(page), 300, 200);
+  });
+}
 
 test('the note and the Save button stay in view above a keyboard', async ({ page }) => {
   await captureAndCrop(page);

@@ -14,6 +14,7 @@ const INITIAL_STATE: DeviceState = {
   isStorageFull: false,
   coordinates: { lat: 53.27066, lon: -9.05679 },
   fontScale: 1,
+  bottomInset: 34,
   colorScheme: null,
   initialUrl: null,
   notifications: [],

@@ -19,6 +19,8 @@ export interface DeviceState extends Record<PermissionName, PermissionStatus> {
   /** Null when the device has no position fix. */
   coordinates: Coordinates | null;
   fontScale: number;
+  /** The height of the home indicator or the navigation bar, in points. */
+  bottomInset: number;
   /** Null follows the browser. */
   colorScheme: 'light' | 'dark' | null;
   /** The deep link that the next launch receives. */

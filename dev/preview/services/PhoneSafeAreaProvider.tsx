@@ -1,12 +1,15 @@
-import type { PropsWithChildren } from 'react';
+import { useMemo, type PropsWithChildren } from 'react';
 import { SafeAreaInsetsContext, SafeAreaProvider } from 'react-native-safe-area-context';
+import { useDeviceStore } from '../device/deviceStore';
 
-const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+const TOP_INSET = 47;
 
 export function PhoneSafeAreaProvider({ children }: PropsWithChildren) {
+  const bottom = useDeviceStore(state => state.bottomInset);
+  const insets = useMemo(() => ({ top: TOP_INSET, right: 0, bottom, left: 0 }), [bottom]);
   return (
     <SafeAreaProvider>
-      <SafeAreaInsetsContext value={PHONE_INSETS}>{children}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={insets}>{children}</SafeAreaInsetsContext>
     </SafeAreaProvider>
   );
 }
