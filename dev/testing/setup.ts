@@ -13,9 +13,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 configure({ asyncUtilTimeout: ASYNC_QUERY_TIMEOUT_MS });
 
 /** React Native's types declare a timer as a number; under Jest it is Node's `Timeout`. */
-function unrefTimer(timer: number): number {
-  (timer as unknown as NodeJS.Timeout).unref();
-  return timer;
+function unrefTimer(timer: number | NodeJS.Timeout): number {
+  (timer as NodeJS.Timeout).unref();
+  return timer as number;
 }
 
 // The query cache's garbage-collection timers would keep Jest's process alive for five minutes.
