@@ -2,7 +2,7 @@
 
 import uuid
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 
 from skyfolio.core.database import db
 from skyfolio.core.errors import ApiError, ErrorCode
@@ -29,7 +29,7 @@ def cast_vote(voter_id: uuid.UUID, spotting_id: uuid.UUID, values: VoteInput) ->
         suggested_type_id=values.suggested_type_id,
     )
     db.session.add(vote)
-    adjust_tally(spotting, values.verdict, 1)
+    adjust_tallies([spotting_id], values.verdict, 1)
     db.session.commit()
     if spotting.vote_count == REQUIRED_VOTE_COUNT:
         enqueue_task(decide_and_notify, str(spotting_id))
@@ -57,11 +57,11 @@ def validate_vote(voter_id: uuid.UUID, spotting: Spotting, judged_type_id: str) 
         )
 
 
-def adjust_tally(spotting: Spotting, verdict: Verdict, delta: int) -> None:
-    if verdict == Verdict.AGREE:
-        spotting.agree_count += delta
-    else:
-        spotting.disagree_count += delta
+def adjust_tallies(spotting_ids: list[uuid.UUID], verdict: Verdict, delta: int) -> None:
+    count = Spotting.agree_count if verdict == Verdict.AGREE else Spotting.disagree_count
+    db.session.execute(
+        update(Spotting).where(Spotting.id.in_(spotting_ids)).values({count: count + delta})
+    )
 
 
 def withdraw_undecided_votes(voter_id: uuid.UUID) -> None:
@@ -69,19 +69,16 @@ def withdraw_undecided_votes(voter_id: uuid.UUID) -> None:
 
     This locks spottings, so call it before any change to the profile row.
     """
-    spottings = db.session.scalars(
-        select(Spotting)
-        .join(Vote)
+    locked_vote_ids = (
+        select(Vote.id)
+        .join(Spotting)
         .where(IS_AWAITING_VOTES, Vote.voter_id == voter_id)
         .order_by(Spotting.id)
         .with_for_update(key_share=True, of=Spotting)
-        .execution_options(populate_existing=True)
     )
-    spotting_by_id = {spotting.id: spotting for spotting in spottings}
     withdrawn_votes = db.session.execute(
-        delete(Vote)
-        .where(Vote.voter_id == voter_id, Vote.spotting_id.in_(list(spotting_by_id)))
-        .returning(Vote.spotting_id, Vote.verdict)
-    )
-    for spotting_id, verdict in withdrawn_votes:
-        adjust_tally(spotting_by_id[spotting_id], verdict, -1)
+        delete(Vote).where(Vote.id.in_(locked_vote_ids)).returning(Vote.spotting_id, Vote.verdict)
+    ).all()
+    for verdict in Verdict:
+        spotting_ids = [vote.spotting_id for vote in withdrawn_votes if vote.verdict == verdict]
+        adjust_tallies(spotting_ids, verdict, -1)
