@@ -93,3 +93,14 @@ test.describe('with the network off from the first launch', () => {
     expect(requests).toEqual([]);
   });
 });
+
+test('the gallery scrolls from the reference photos to the illustration', async ({ page, app }) => {
+  await app.launch({ url: 'skyfolio://guide/cumulus' });
+  const pictures = page.getByRole('button', { name: /^Enlarge picture/ });
+  await expect(pictures.first()).not.toContainText('Illustration');
+
+  await pictures.first().hover();
+  await page.mouse.wheel(12 * page.viewportSize()!.width, 0);
+
+  await expect(pictures.filter({ hasText: 'Illustration' })).toBeInViewport({ ratio: 0.9 });
+});

@@ -12,7 +12,7 @@ export interface GalleryPhoto {
   previewUrl?: string;
 }
 
-/** The illustration leads when there is no reference photo, or no signal to load one. */
+/** Reference photos come before the illustration, unless there is no signal to load them. */
 export function getGalleryPhotos(
   type: FormationType,
   isOnline: boolean
@@ -24,10 +24,10 @@ export function getGalleryPhotos(
     fullSource: { url: photo.imageUrl },
     previewUrl: photo.thumbUrl,
   }));
-  const [firstPhoto, ...otherPhotos] = photos;
-  if (isOnline && firstPhoto) {
-    return [firstPhoto, ...otherPhotos];
-  }
   const source = { asset: getIllustration(type.id).image };
-  return [{ id: type.id, credit: 'Illustration', source, fullSource: source }, ...photos];
+  const illustration = { id: type.id, credit: 'Illustration', source, fullSource: source };
+  const [firstPhoto, ...otherPhotos] = photos;
+  return isOnline && firstPhoto
+    ? [firstPhoto, ...otherPhotos, illustration]
+    : [illustration, ...photos];
 }

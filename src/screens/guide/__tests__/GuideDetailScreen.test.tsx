@@ -13,13 +13,13 @@ describe('GuideDetailScreen', () => {
     expect(await screen.findByText('Illustration')).toBeOnTheScreen();
   });
 
-  it('replaces the illustration with a credited reference photo', async () => {
+  it('puts a credited reference photo before the illustration', async () => {
     createReferencePhoto('lenticularis', { contributorName: 'Aroha', country: 'NZ' });
 
     await renderDetail('lenticularis');
 
     expect(await screen.findByText('Aroha, New Zealand')).toBeOnTheScreen();
-    expect(screen.queryByText('Illustration')).toBeNull();
+    expect(screen.getByLabelText('Enlarge picture: Illustration 2 / 2')).toBeOnTheScreen();
   });
 
   it('puts the illustration first while offline', async () => {
