@@ -50,6 +50,9 @@ def init_celery(app: Flask, settings: Settings) -> None:
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:celery:",
             "max_retries": 0,
+            # With emulated acknowledgements, Kombu 5.7.0 crashes the worker when Redis disconnects
+            # during a task. The sweeps recover the messages of a worker that died.
+            "ack_emulation": False,
             **REDIS_TIMEOUT_OPTIONS,
         },
         broker_connection_max_retries=None,

@@ -10,13 +10,15 @@ import flask_migrate
 import pytest
 import requests
 import time_machine
+from sqlalchemy import text
 
 from skyfolio.app import create_app
 from skyfolio.core.clock import get_current_time
 from skyfolio.core.database import db
 from skyfolio.media.service import delete_due_media_files
 from skyfolio.spottings.models import Spotting
-from skyfolio.votes.tasks import decide_missed_spottings
+from skyfolio.spottings.service import lock_spotting
+from skyfolio.votes.tasks import decide_and_notify, decide_missed_spottings
 from tests.support import invariants, processes
 from tests.support.factories import count_rows, create_formation_type, create_spotting
 from tests.support.live_client import LiveClient
@@ -137,6 +139,24 @@ def test_decision_is_made_when_broker_was_down_at_fifth_vote(stack, stopped_redi
 
     assert statuses == [201] * 5
     assert spotting.state == "confirmed"
+
+
+def test_worker_survives_losing_the_broker_during_a_task(stack):
+    locked_spotting = create_spotting()
+    lock_spotting(locked_spotting.id)
+    decide_and_notify.delay(str(locked_spotting.id))
+    wait_until(lambda: db.session.scalar(text("SELECT count(*) FROM pg_locks WHERE NOT granted")))
+    log_offset = len(stack["worker"].read_log())
+
+    stack["redis"].kill()
+    wait_until(lambda: "Cannot connect to redis" in stack["worker"].read_log()[log_offset:])
+    stack["redis"].restart()
+    db.session.commit()
+    for _ in range(5):
+        LiveClient(stack["api"]).post_vote(locked_spotting.id)
+    run_periodic_sweeps()
+
+    assert locked_spotting.state == "confirmed"
 
 
 def test_sign_in_is_refused_while_rate_limits_are_unavailable(stack, stopped_redis):
