@@ -36,6 +36,14 @@ def fetch_history_page(profile_id: uuid.UUID) -> ListPage:
     return fetch_keyset_page(statement, ContentReport.created_at, ContentReport.id)
 
 
+def record_spotting_ruling(action: AuditAction, spotting_id: uuid.UUID) -> None:
+    """Add the audit entry, or abort with 404 if the spotting is not available."""
+    row = get_spotting_row_or_404(spotting_id)
+    record_profile_change(
+        action, row.Spotting.user_id, label=row.type_name, spotting_id=str(spotting_id)
+    )
+
+
 @blueprint.get("")
 def list_open_reports() -> str:
     page = fetch_keyset_page(
@@ -79,13 +87,7 @@ def show_profile(profile_id: uuid.UUID) -> str:
 
 @blueprint.post("/spottings/<uuid:spotting_id>/dismiss")
 def dismiss_reports(spotting_id: uuid.UUID) -> ResponseReturnValue:
-    row = get_spotting_row_or_404(spotting_id)
-    record_profile_change(
-        AuditAction.DISMISS_REPORTS,
-        row.Spotting.user_id,
-        label=row.type_name,
-        spotting_id=str(spotting_id),
-    )
+    record_spotting_ruling(AuditAction.DISMISS_REPORTS, spotting_id)
     rulings.dismiss_reports(spotting_id)
     flash("Reports dismissed. The photo stays.", "success")
     return redirect(url_for(".list_open_reports"))
@@ -93,13 +95,7 @@ def dismiss_reports(spotting_id: uuid.UUID) -> ResponseReturnValue:
 
 @blueprint.post("/spottings/<uuid:spotting_id>/remove")
 def remove_spotting(spotting_id: uuid.UUID) -> ResponseReturnValue:
-    row = get_spotting_row_or_404(spotting_id)
-    record_profile_change(
-        AuditAction.REMOVE_SPOTTING,
-        row.Spotting.user_id,
-        label=row.type_name,
-        spotting_id=str(spotting_id),
-    )
+    record_spotting_ruling(AuditAction.REMOVE_SPOTTING, spotting_id)
     rulings.remove_spotting(spotting_id)
     flash("The spotting is removed.", "success")
     return redirect(url_for(".list_open_reports"))
