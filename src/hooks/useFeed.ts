@@ -97,7 +97,7 @@ export function useCastVoteMutation(spottingId: string) {
       }
     },
     // Unlike the callbacks of `mutate`, this also runs if Judge closes during the request.
-    onSuccess: () => feedStore.getState().hideItems([spottingId]),
+    onSuccess: () => feedStore.getState().hideItem(spottingId),
   });
 }
 
@@ -106,6 +106,6 @@ export function useReportMutation(spottingId: string) {
   const { feedStore } = useRuntime();
   return useMutation({
     mutationFn: (report: ReportInput) => reportSpotting(client, spottingId, report),
-    onSuccess: () => feedStore.getState().hideItems([spottingId]),
+    onSuccess: () => feedStore.getState().hideItem(spottingId),
   });
 }

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 export interface FeedState {
   /** Items that were judged, skipped or reported since the last pull to refresh. */
   hiddenIds: ReadonlySet<string>;
-  hideItems(spottingIds: string[]): void;
+  hideItem(spottingId: string): void;
   clearHiddenItems(): void;
 }
 
@@ -12,7 +12,7 @@ export type FeedStore = StoreApi<FeedState>;
 export function createFeedStore(): FeedStore {
   return createStore<FeedState>(set => ({
     hiddenIds: new Set(),
-    hideItems: ids => set(({ hiddenIds }) => ({ hiddenIds: new Set([...hiddenIds, ...ids]) })),
+    hideItem: id => set(({ hiddenIds }) => ({ hiddenIds: new Set([...hiddenIds, id]) })),
     clearHiddenItems: () => set({ hiddenIds: new Set() }),
   }));
 }

@@ -34,7 +34,7 @@ export function useJudgeQueue(firstSpottingId: string, order: FeedOrder) {
   function advanceQueue(blockedSpotterId?: string): void {
     // A blocked spotter's item is not hidden, so that it returns when they are unblocked.
     if (item && !blockedSpotterId) {
-      feedStore.getState().hideItems([item.id]);
+      feedStore.getState().hideItem(item.id);
     }
     setItem(upcomingItems.find(({ spotter }) => spotter.id !== blockedSpotterId));
   }
