@@ -61,14 +61,14 @@ export function useSpottingList(filter: SpottingFilter) {
   }, [data, isError, filter, profileId, queryClient]);
 
   /** A list that is too long to refetch starts again from its first page. */
-  async function refresh(): Promise<void> {
+  async function refreshList(): Promise<void> {
     if (onlineManager.isOnline() && !canRefetch(data)) {
       queryClient.setQueryData<SpottingPages>(queryKey, pages => pages && slicePages(pages, 1));
     }
     await Promise.all([query.refetch(), invalidateProfile(queryClient)]);
   }
 
-  return { query, spottings, refresh };
+  return { query, spottings, refreshList };
 }
 
 export function useSpottingQuery(spottingId: string) {

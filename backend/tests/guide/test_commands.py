@@ -12,13 +12,13 @@ from tests.support.factories import count_rows, create_formation_type
 
 @pytest.fixture
 def run_command(app):
-    def invoke(*arguments):
+    def invoke_command(*arguments):
         db.session.commit()
         result = app.test_cli_runner().invoke(args=["guide", *arguments], catch_exceptions=False)
         db.session.expire_all()
         return result.output
 
-    return invoke
+    return invoke_command
 
 
 def test_load_stores_all_58_types(run_command):

@@ -11,15 +11,18 @@ async function createCodeChallenge(codeVerifier: string): Promise<string> {
 /** Resolves to the query of the redirect, or to null when the user closes the popup. */
 function waitForRedirect(popup: Window): Promise<URLSearchParams | null> {
   return new Promise(resolve => {
-    const timer = setInterval(() => popup.closed && finish(null), POPUP_POLL_INTERVAL_MS);
+    const timer = setInterval(
+      () => popup.closed && finishAuthorization(null),
+      POPUP_POLL_INTERVAL_MS
+    );
 
     function handleMessage(event: MessageEvent<{ oauthQuery: string }>) {
       if (event.source === popup && event.origin === window.origin) {
-        finish(new URLSearchParams(event.data.oauthQuery));
+        finishAuthorization(new URLSearchParams(event.data.oauthQuery));
       }
     }
 
-    function finish(query: URLSearchParams | null) {
+    function finishAuthorization(query: URLSearchParams | null) {
       clearInterval(timer);
       window.removeEventListener('message', handleMessage);
       popup.close();

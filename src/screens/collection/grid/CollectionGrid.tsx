@@ -88,7 +88,7 @@ export function CollectionGrid({ profile, selection }: CollectionGridProps) {
       ListFooterComponentStyle={styles.footer}
       // It would otherwise take the first tap in the type filter's modal to close the keyboard.
       keyboardShouldPersistTaps="handled"
-      refreshControl={<PullToRefresh onRefresh={list.refresh} />}
+      refreshControl={<PullToRefresh onRefresh={list.refreshList} />}
       onEndReachedThreshold={2}
       onEndReached={() => loadNextPage(list.query)}
     />

@@ -18,14 +18,14 @@ const SKELETON_ROW_COUNT = 4;
 /** The loading, error and empty states of the uploaded spottings, below any pending uploads. */
 export function GridFooter({ profile, list, filter, onFilterChange }: GridSectionProps) {
   const navigation = useNavigation();
-  const { query, spottings, refresh } = list;
+  const { query, spottings, refreshList } = list;
   const isQueueEmpty = useQueueState(state => state.isLoaded && state.items.length === 0);
 
   if (!spottings && !query.isError) {
     return <GridSkeleton />;
   }
   if (!spottings && profile.spottingCount > 0) {
-    return <ErrorState error={query.error} onRetry={refresh} />;
+    return <ErrorState error={query.error} onRetry={refreshList} />;
   }
   if (spottings?.length || query.hasNextPage) {
     return <PageFooter query={query} />;

@@ -14,13 +14,13 @@ export interface GridSectionProps extends FilterProps {
 }
 
 export function GridHeader({ profile, list, ...filterProps }: GridSectionProps) {
-  const { query, spottings, refresh } = list;
+  const { query, spottings, refreshList } = list;
   const isConnected = useIsConnected();
   const isOutdated = spottings !== undefined && query.isError && !query.isFetchNextPageError;
   return (
     <View style={styles.header}>
       <SummaryCard profile={profile} />
-      {isOutdated && isConnected && <ErrorBanner error={query.error} onRetry={refresh} />}
+      {isOutdated && isConnected && <ErrorBanner error={query.error} onRetry={refreshList} />}
       {(profile.spottingCount > 0 || isFiltered(filterProps.filter)) && (
         <View style={styles.filters}>
           <FilterChips {...filterProps} />
